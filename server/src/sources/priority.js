@@ -1,0 +1,18 @@
+/** How useful a flight feed call is. The daily budget refuses the lowest priorities first. */
+export const PRIORITY = {
+  /** The status of a leg that departs soon or is under way. */
+  critical: "critical",
+  /** A lookup or first report that a user is waiting for. The default. */
+  high: "high",
+  /** The aircraft's rotation. */
+  medium: "medium",
+  /** Airport boards, aircraft details and refreshes of distant legs. */
+  low: "low",
+};
+
+const BUDGET_SHARE_BY_PRIORITY = { critical: 1, high: 0.9, medium: 0.8, low: 0.6 };
+
+/** Returns the units that the day's total may reach through a call of this `priority`. */
+export function getUnitLimit(priority, unitsPerDay) {
+  return Math.floor(unitsPerDay * BUDGET_SHARE_BY_PRIORITY[priority]);
+}
