@@ -1,6 +1,9 @@
 import { formatLegId } from "../legId.js";
 import { reportSchema } from "../reportSchema.js";
 
+/** The delay at percentile P is P − 30 minutes. */
+export const LINEAR_DELAY_CURVE = Array.from({ length: 19 }, (_, index) => (index + 1) * 5 - 30);
+
 function mergeRecord(defaults, overrides) {
   return overrides === null ? null : { ...defaults, ...overrides };
 }
