@@ -39,5 +39,6 @@ export function getLegId({ carrierCode, flightNumber, serviceDate, origin }) {
 
 /** The live feed lags, so the absence of a departure or landing is a fact only while this holds. */
 export function hasFreshLiveReport(flight, now) {
-  return flight.liveUpdatedAt !== null && now - flight.liveUpdatedAt <= LIVE_REPORT_MAX_AGE_MS;
+  if (flight.phase === null || flight.liveUpdatedAt === null) return false;
+  return now - flight.liveUpdatedAt <= LIVE_REPORT_MAX_AGE_MS;
 }

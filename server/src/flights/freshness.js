@@ -1,0 +1,47 @@
+import { getCompletionTime } from "@chocks/core/refresh";
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@chocks/core/time";
+
+const LIVE_WINDOW_MS = 3 * MS_PER_HOUR;
+// A tier applies while departure is more than `endsBeforeDepartureMs` away. The feed renews its
+// timetable about every two weeks, and its live data starts about a day ahead.
+const DISTANT_TIERS = [
+  { endsBeforeDepartureMs: 7 * MS_PER_DAY, maxAgeMs: 5 * MS_PER_DAY },
+  { endsBeforeDepartureMs: 2 * MS_PER_DAY, maxAgeMs: MS_PER_DAY },
+  { endsBeforeDepartureMs: MS_PER_DAY, maxAgeMs: 6 * MS_PER_HOUR },
+  { endsBeforeDepartureMs: 6 * MS_PER_HOUR, maxAgeMs: 2 * MS_PER_HOUR },
+  { endsBeforeDepartureMs: LIVE_WINDOW_MS, maxAgeMs: 30 * MS_PER_MINUTE },
+];
+const SETTLED_MAX_AGE_MS = MS_PER_HOUR;
+const COMPLETED_MAX_AGE_MS = 6 * MS_PER_HOUR;
+
+function isSettled({ status }) {
+  return status === "arrived" || status === "cancelled";
+}
+
+/** Returns whether FRESH_SECONDS applies: from 3 hours before departure until arrival. */
+export function isInLiveWindow(snapshot, now) {
+  const timeToDepartureMs = Date.parse(snapshot.schedDep) - now;
+  return (
+    timeToDepartureMs <= LIVE_WINDOW_MS && !isSettled(snapshot) && now < getCompletionTime(snapshot)
+  );
+}
+
+function getRelaxedMaxAgeMs(snapshot, now) {
+  const timeToDepartureMs = Date.parse(snapshot.schedDep) - now;
+  const tier = DISTANT_TIERS.find((entry) => timeToDepartureMs > entry.endsBeforeDepartureMs);
+  if (tier) return Math.min(tier.maxAgeMs, timeToDepartureMs - tier.endsBeforeDepartureMs);
+  return now < getCompletionTime(snapshot) ? SETTLED_MAX_AGE_MS : COMPLETED_MAX_AGE_MS;
+}
+
+/** Returns how long a status that is fetched at `now` stays fresh, for requests and for watches. */
+export function getMaxReportAgeMs(snapshot, now, freshSeconds) {
+  const liveMaxAgeMs = freshSeconds * 1000;
+  if (isInLiveWindow(snapshot, now)) return liveMaxAgeMs;
+  return Math.max(liveMaxAgeMs, getRelaxedMaxAgeMs(snapshot, now));
+}
+
+/** Returns the first instant at which a request for this leg calls the flight feed again. */
+export function getExpiryTime(snapshot, freshSeconds) {
+  const fetchedAt = Date.parse(snapshot.fetchedAt);
+  return fetchedAt + getMaxReportAgeMs(snapshot, fetchedAt, freshSeconds);
+}
