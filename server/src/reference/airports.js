@@ -8,10 +8,10 @@ const CORRECTED_ZONE_NAMES = {
 };
 const CORRECTED_ZONES_BY_IATA = { PSC: "America/Los_Angeles" };
 
-async function loadAirportsByIata() {
+async function loadAirports() {
   const citiesByIata = new Map(openFlights.airports.map(({ iata, city }) => [iata, city]));
   const rows = await airportData.findAirports({});
-  const airports = rows
+  return rows
     .filter((row) => row.iata)
     .map((row) => ({
       iata: row.iata,
@@ -23,12 +23,20 @@ async function loadAirportsByIata() {
       latitude: row.latitude,
       longitude: row.longitude,
     }));
-  return new Map(airports.map((airport) => [airport.iata, airport]));
 }
 
-const airportsByIata = await loadAirportsByIata();
+const airports = await loadAirports();
+const airportsByIata = new Map(airports.map((airport) => [airport.iata, airport]));
+const airportsByIcao = new Map(
+  airports.filter((airport) => airport.icao).map((airport) => [airport.icao, airport]),
+);
 
 /** Returns the Airport with this IATA code, or null. */
 export function findAirport(iata) {
   return airportsByIata.get(iata) ?? null;
+}
+
+/** Returns the Airport with this ICAO code, or null. */
+export function findAirportByIcao(icao) {
+  return airportsByIcao.get(icao) ?? null;
 }
