@@ -46,6 +46,10 @@ function isStatusDropped({ status, isLive }, lastStatus) {
   if (status === "cancelled" || status === "diverted") return false;
   if (lastStatus === "cancelled") return !isLive;
   if (status === "scheduled" && !isLive) return true;
+  // A flight can really go back to waiting at the gate until it takes off.
+  if (status === "delayed" && (lastStatus === "boarding" || lastStatus === "departed")) {
+    return !isLive;
+  }
   return PHASE_INDEX_BY_STATUS[status] < PHASE_INDEX_BY_STATUS[lastStatus];
 }
 
@@ -61,11 +65,12 @@ const statusChange = {
 const delayChange = {
   initialValue: { delayMin: 0, isArrival: false, schedDep: null },
   readValue({ snapshot }, lastValue) {
-    const { status, schedDep, depDelayMin, arrDelayMin } = snapshot;
+    const { status, isLive, schedDep, depDelayMin, arrDelayMin } = snapshot;
     if (hasDeparted(status) && arrDelayMin !== null) {
       return { delayMin: arrDelayMin, isArrival: true, schedDep };
     }
-    if (lastValue.isArrival) return lastValue;
+    const isAtGate = isLive && !hasDeparted(status);
+    if (lastValue.isArrival && !isAtGate) return lastValue;
     // A delay against the previous schedule says nothing about a new schedule.
     const fallbackDelayMin = schedDep === lastValue.schedDep ? lastValue.delayMin : 0;
     return { delayMin: depDelayMin ?? fallbackDelayMin, isArrival: false, schedDep };
@@ -102,8 +107,10 @@ function createProbabilityRule({ direction, selectExtreme }) {
 const crewRisk = {
   initialValue: false,
   readValue: ({ ops }, wasAtRisk) => (ops === null ? null : getCrewRisk(ops)) ?? wasAtRisk,
-  describeChange: (wasAtRisk, isAtRisk, report) =>
-    isAtRisk && !wasAtRisk && !isDisrupted(report) ? formatCrewRisk(report) : null,
+  describeChange(wasAtRisk, isAtRisk, report) {
+    if (isDisrupted(report) || hasDeparted(report.snapshot.status)) return null;
+    return isAtRisk && !wasAtRisk ? formatCrewRisk(report) : null;
+  },
   advanceBaseline: adoptValue,
 };
 
