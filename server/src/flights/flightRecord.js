@@ -37,6 +37,11 @@ export function getLegId({ carrierCode, flightNumber, serviceDate, origin }) {
   return formatLegId({ carrierCode, flightNumber, serviceDate, originIata: origin.iata });
 }
 
+/** Returns whether the source knows more about a flight than its timetable entry. */
+export function hasLiveData({ phase, liveUpdatedAt }) {
+  return phase === "scheduled" ? liveUpdatedAt !== null : phase !== null;
+}
+
 /** The live feed lags, so the absence of a departure or landing is a fact only while this holds. */
 export function hasFreshLiveReport(flight, now) {
   if (flight.phase === null || flight.liveUpdatedAt === null) return false;

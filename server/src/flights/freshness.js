@@ -1,7 +1,7 @@
 import { getCompletionTime } from "@chocks/core/refresh";
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@chocks/core/time";
 
-const LIVE_WINDOW_MS = 3 * MS_PER_HOUR;
+export const LIVE_WINDOW_MS = 3 * MS_PER_HOUR;
 // A tier applies while departure is more than `endsBeforeDepartureMs` away. The feed renews its
 // timetable about every two weeks, and its live data starts about a day ahead.
 const DISTANT_TIERS = [

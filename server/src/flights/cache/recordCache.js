@@ -1,0 +1,51 @@
+import { LRUCache } from "lru-cache";
+
+/**
+ * Caches source responses as `{ value, fetchedAt }` records, in memory and in `recordStore`.
+ * A request is `{ key, getExpiryTime(record), fetchValue(previousValue) }`. It supplies the expiry
+ * time because the legs that share a record need it at different ages.
+ */
+export function createRecordCache({ maxEntryCount, retryDelayMs, recordStore, clock, logger }) {
+  function isFresh(record, request) {
+    return record !== null && clock.now() < request.getExpiryTime(record);
+  }
+
+  async function refreshEntry(key, staleEntry, { context: request }) {
+    const previous = (await recordStore.acquireLease(key)) ?? staleEntry?.record ?? null;
+    try {
+      if (isFresh(previous, request)) {
+        await recordStore.releaseLease(key);
+        return { record: previous, error: null, retryAt: 0 };
+      }
+      const value = await request.fetchValue(previous?.value ?? null);
+      const record = { value, fetchedAt: clock.now() };
+      await recordStore.writeRecord(key, record, request.getExpiryTime(record));
+      return { record, error: null, retryAt: 0 };
+    } catch (error) {
+      logger.warn({ key, code: error.code }, `Failed to refresh a source record: ${error.message}`);
+      await recordStore.releaseLease(key);
+      return { record: previous, error, retryAt: clock.now() + retryDelayMs };
+    }
+  }
+
+  const entries = new LRUCache({
+    max: maxEntryCount,
+    fetchMethod: refreshEntry,
+    // Evicting a key must not fail the readers that are waiting for it.
+    ignoreFetchAbort: true,
+  });
+
+  /** Resolves to `{ record, error }`. After a failure, `record` is the last good one or null. */
+  function fetchEntry(request) {
+    const entry = entries.peek(request.key);
+    const isCurrent = entry && (isFresh(entry.record, request) || clock.now() < entry.retryAt);
+    return entries.fetch(request.key, { context: request, forceRefresh: !isCurrent });
+  }
+
+  /** Returns the last good record in memory, or null, without fetching. */
+  function peekRecord(key) {
+    return entries.peek(key)?.record ?? null;
+  }
+
+  return { fetchEntry, peekRecord };
+}

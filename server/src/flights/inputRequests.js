@@ -1,0 +1,106 @@
+// The record cache requests for a leg's optional inputs. Each states how long its value stays fresh.
+// `graceMs` is how long after that the value is still used if its refresh fails.
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@chocks/core/time";
+
+import { getBoardInterval, measureCongestion } from "../forecast/congestion.js";
+import { PRIORITY } from "../sources/priority.js";
+import { getExpectedArrival, hasEnded, hasLeftGate, hasTakenOff } from "./flightProgress.js";
+import { hasFreshLiveReport } from "./flightRecord.js";
+import { LIVE_WINDOW_MS } from "./freshness.js";
+import { mergePositions } from "./inboundPosition.js";
+
+const DEFAULT_GRACE_MS = 30 * MS_PER_MINUTE;
+const MAX_AGE_MS = {
+  position: 2 * MS_PER_MINUTE,
+  advisories: 5 * MS_PER_MINUTE,
+  observation: 10 * MS_PER_MINUTE,
+  terminalForecast: 30 * MS_PER_MINUTE,
+  nearBoard: 30 * MS_PER_MINUTE,
+  distantBoard: 90 * MS_PER_MINUTE,
+  idleRotation: 45 * MS_PER_MINUTE,
+  adjacentDayRotation: 12 * MS_PER_HOUR,
+  aircraft: MS_PER_DAY,
+  runwayHeadings: MS_PER_DAY,
+};
+// The feed never reports the arrival of some legs.
+const SILENT_LEG_TIMEOUT_MS = 3 * MS_PER_HOUR;
+
+function createRequest(key, maxAgeMs, fetchValue) {
+  const getExpiryTime = ({ fetchedAt }) => fetchedAt + maxAgeMs;
+  return { key, getExpiryTime, fetchValue, graceMs: DEFAULT_GRACE_MS };
+}
+
+function canDelayFlight(leg, flight, fetchedAt) {
+  if (leg.schedDep >= flight.schedDep || hasEnded(leg) || hasLeftGate(flight)) return false;
+  const arrivalTime = getExpectedArrival(leg, fetchedAt) ?? flight.schedDep;
+  return hasFreshLiveReport(leg, fetchedAt) || fetchedAt < arrivalTime + SILENT_LEG_TIMEOUT_MS;
+}
+
+/** A day's legs are refreshed with the flight's status only while one of them can delay it. */
+export function createRotationRequest({ flights }, status, serviceDate) {
+  const { flight } = status;
+  const { registration } = flight;
+  const idleMaxAgeMs =
+    serviceDate === flight.serviceDate ? MAX_AGE_MS.idleRotation : MAX_AGE_MS.adjacentDayRotation;
+  return {
+    key: `rotation/${registration}/${serviceDate}`,
+    // Old legs stay usable, because their `liveUpdatedAt` marks them as silent.
+    graceMs: MS_PER_DAY,
+    getExpiryTime({ value: legs, fetchedAt }) {
+      if (fetchedAt >= status.fetchedAt) return status.expiresAt;
+      const isIdle = !legs.some((leg) => canDelayFlight(leg, flight, fetchedAt));
+      return isIdle ? fetchedAt + idleMaxAgeMs : fetchedAt;
+    },
+    fetchValue() {
+      const priority = hasLeftGate(flight) ? PRIORITY.low : PRIORITY.medium;
+      return flights.fetchFlightsByRegistration({ registration, serviceDate }, { priority });
+    },
+  };
+}
+
+export function createAircraftRequest({ flights }, { registration }) {
+  const request = createRequest(`aircraft/${registration}`, MAX_AGE_MS.aircraft, () =>
+    flights.fetchAircraft({ registration }, { priority: PRIORITY.low }),
+  );
+  return { ...request, graceMs: MS_PER_DAY };
+}
+
+/** Only the measurement is cached: a board has hundreds of flights. */
+export function createCongestionRequest({ flights }, airport, { flight, now }) {
+  const isNear = flight.schedDep - now <= LIVE_WINDOW_MS && !hasTakenOff(flight);
+  const maxAgeMs = isNear ? MAX_AGE_MS.nearBoard : MAX_AGE_MS.distantBoard;
+  return createRequest(`congestion/${airport.iata}`, maxAgeMs, async () => {
+    const query = { airport, ...getBoardInterval(now) };
+    const board = await flights.fetchAirportBoard(query, { priority: PRIORITY.low });
+    return measureCongestion(board, now);
+  });
+}
+
+export function createObservationRequest({ weather }, airport) {
+  return createRequest(`observation/${airport.iata}`, MAX_AGE_MS.observation, () =>
+    weather.fetchObservation({ airport }),
+  );
+}
+
+export function createTerminalForecastRequest({ weather }, airport) {
+  return createRequest(`terminalForecast/${airport.iata}`, MAX_AGE_MS.terminalForecast, () =>
+    weather.fetchTerminalForecast({ airport }),
+  );
+}
+
+export function createRunwayRequest({ weather }, airport) {
+  return createRequest(`runwayHeadings/${airport.iata}`, MAX_AGE_MS.runwayHeadings, () =>
+    weather.fetchRunwayHeadings({ airport }),
+  );
+}
+
+export function createAdvisoryRequest({ advisories }) {
+  return createRequest("advisories", MAX_AGE_MS.advisories, () => advisories.fetchAdvisories());
+}
+
+export function createPositionRequest({ positions }, { registration }, freshSeconds) {
+  const maxAgeMs = Math.min(MAX_AGE_MS.position, freshSeconds * 1000);
+  return createRequest(`position/${registration}`, maxAgeMs, async (previousPosition) =>
+    mergePositions(previousPosition, await positions.fetchPosition({ registration })),
+  );
+}

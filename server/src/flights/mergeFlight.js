@@ -1,0 +1,43 @@
+// The feed sometimes omits a value that it reported before and reports again afterwards.
+import { hasLeftGate } from "./flightProgress.js";
+import { hasLiveData } from "./flightRecord.js";
+
+const DETAIL_FIELDS = [
+  "airlineName",
+  "operatorCode",
+  "depGate",
+  "arrGate",
+  "depTerminal",
+  "arrTerminal",
+  "registration",
+];
+const ACTUAL_FIELDS = ["actDep", "actTakeoff", "actLanding", "actArr", "diversionAirport"];
+const STATUS_FIELDS = ["phase", "liveUpdatedAt", "estDep", "estArr", ...ACTUAL_FIELDS];
+
+function pickKnownValues(fieldNames, preferred, fallback) {
+  return Object.fromEntries(fieldNames.map((name) => [name, preferred[name] ?? fallback[name]]));
+}
+
+function mergeStatus(previous, current) {
+  // After a retiming, the previous status describes a schedule that no longer exists.
+  if (current.schedDep !== previous.schedDep) return {};
+  // The previous `liveUpdatedAt` is kept too, so the retained status ages like any silent report.
+  if (!hasLiveData(current) && hasLiveData(previous)) {
+    return pickKnownValues(STATUS_FIELDS, previous, current);
+  }
+  // Estimates are not retained: their absence from live data is how a delay is withdrawn.
+  if (current.phase === previous.phase) return pickKnownValues(ACTUAL_FIELDS, current, previous);
+  return hasLeftGate(current) ? pickKnownValues(["actDep"], current, previous) : {};
+}
+
+/** Returns `current` with the values that the feed dropped since `previous` filled in. */
+export function mergeFlight(previous, current) {
+  const details = pickKnownValues(DETAIL_FIELDS, current, previous);
+  const isSameAircraft = details.registration === previous.registration;
+  return {
+    ...current,
+    ...details,
+    ...mergeStatus(previous, current),
+    aircraftModel: current.aircraftModel ?? (isSameAircraft ? previous.aircraftModel : null),
+  };
+}

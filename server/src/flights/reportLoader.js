@@ -1,0 +1,67 @@
+import { MS_PER_MINUTE } from "@chocks/core/time";
+import pTimeout, { TimeoutError } from "p-timeout";
+
+import { assembleFacts } from "./assembleFacts.js";
+import { buildReport } from "./buildReport.js";
+import { isInLiveWindow } from "./freshness.js";
+
+// With the minimum input timeout and the follow-up requests, a report takes at most 2.7 s.
+const SOURCE_TIMEOUT_MS = 1900;
+const MIN_INPUT_TIMEOUT_MS = 300;
+// The forecast depends on the time and on airport data, so it ages faster than a distant status.
+const REPORT_MAX_AGE_MS = 5 * MS_PER_MINUTE;
+const INCOMPLETE_REPORT_MAX_AGE_MS = 5000;
+
+/** Builds `{ report, expiresAt }` for a leg, from the sources or else from its last good report. */
+export function createReportLoader(dependencies) {
+  const { statusLookup, inputLoader, reportStore, clock, retryDelayMs } = dependencies;
+
+  async function saveReport(facts, { fetchedAt }) {
+    const report = buildReport({ facts, fetchedAt }, dependencies);
+    await reportStore.writeReport(report);
+    return report;
+  }
+
+  async function loadCurrentReport(status, timeoutMs) {
+    const { inputs, isComplete } = await inputLoader.loadInputs(status, timeoutMs);
+    const report = await saveReport(assembleFacts(inputs), status);
+    const maxAgeMs = isComplete ? REPORT_MAX_AGE_MS : INCOMPLETE_REPORT_MAX_AGE_MS;
+    return { report, expiresAt: Math.min(status.expiresAt, inputs.now + maxAgeMs) };
+  }
+
+  /** Rebuilds `lastReport` from its expired status only if a position shows the inbound's progress. */
+  async function updateFromPosition(leg, lastReport) {
+    const status = statusLookup.peekStatus(leg);
+    const isSameStatus = status?.fetchedAt === Date.parse(lastReport.snapshot.fetchedAt);
+    if (!isSameStatus || !isInLiveWindow(lastReport.snapshot, clock.now())) return lastReport;
+
+    const { inputs } = await inputLoader.loadInputs(status, MIN_INPUT_TIMEOUT_MS);
+    const facts = assembleFacts(inputs);
+    const isPositionApplied =
+      inputs.position !== null && facts.previousLegs[0]?.liveUpdatedAt === inputs.position.seenAt;
+    return isPositionApplied ? saveReport(facts, status) : lastReport;
+  }
+
+  /** `leg` is `legId` parsed. `cachedReport` is the expired report in memory, or null. */
+  async function loadReport({ legId, leg, cachedReport }) {
+    const startedAt = performance.now();
+    const statusPromise = statusLookup.fetchStatus(leg);
+    try {
+      await pTimeout(statusPromise, { milliseconds: SOURCE_TIMEOUT_MS });
+    } catch (error) {
+      if (error.code === "flight_not_found") throw error;
+      const lastReport = (await reportStore.readReport(legId)) ?? cachedReport;
+      if (lastReport !== null) {
+        const report = await updateFromPosition(leg, lastReport);
+        const maxAgeMs = error instanceof TimeoutError ? INCOMPLETE_REPORT_MAX_AGE_MS : Infinity;
+        return { report, expiresAt: clock.now() + Math.min(retryDelayMs, maxAgeMs) };
+      }
+    }
+    // Without a last good report, this waits for a slow feed or rethrows its failure.
+    const status = await statusPromise;
+    const remainingMs = SOURCE_TIMEOUT_MS - (performance.now() - startedAt);
+    return loadCurrentReport(status, Math.max(remainingMs, MIN_INPUT_TIMEOUT_MS));
+  }
+
+  return { loadReport };
+}

@@ -1,0 +1,131 @@
+// Looks flights up by number. A "status" is `{ flight, fetchedAt }` for one leg of that number.
+import { ApiError } from "@chocks/core/apiError";
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@chocks/core/time";
+
+import { PRIORITY } from "../sources/priority.js";
+import { buildSnapshot } from "./buildSnapshot.js";
+import { createRecordCache } from "./cache/recordCache.js";
+import { hasLiveData } from "./flightRecord.js";
+import { getExpiryTime, isInLiveWindow } from "./freshness.js";
+import { mergeFlight } from "./mergeFlight.js";
+
+const MAX_ENTRY_COUNT = 20_000;
+const MISS_MAX_AGE_MS = MS_PER_HOUR;
+// A leg that vanishes from the feed counts as a gap in the feed for this long, then as removed.
+const MISSING_LEG_RETENTION_MS = 6 * MS_PER_HOUR;
+
+function findStatus(statuses, originIata) {
+  return statuses?.find(({ flight }) => flight.origin.iata === originIata) ?? null;
+}
+
+/** A replacement outranks the flight it replaces, which outranks a leftover timetable entry. */
+function getRowRank(flight) {
+  if (!hasLiveData(flight)) return 0;
+  return flight.phase === "cancelled" ? 1 : 2;
+}
+
+/** Returns one Flight per origin, since a leg id cannot distinguish more. */
+function selectDistinctLegs(flights) {
+  const rankedFlights = flights.toSorted((first, second) => getRowRank(second) - getRowRank(first));
+  return rankedFlights.filter(
+    (flight) => flight === rankedFlights.find(({ origin }) => origin.iata === flight.origin.iata),
+  );
+}
+
+function mergeStatuses(previousStatuses, flights, now) {
+  const statuses = selectDistinctLegs(flights).map((flight) => {
+    const previous = findStatus(previousStatuses, flight.origin.iata);
+    return { flight: previous ? mergeFlight(previous.flight, flight) : flight, fetchedAt: now };
+  });
+  const missingStatuses = previousStatuses
+    .filter(({ flight }) => findStatus(statuses, flight.origin.iata) === null)
+    .filter(({ fetchedAt }) => now - fetchedAt < MISSING_LEG_RETENTION_MS)
+    .map((status) => ({ ...status, missingAt: now }));
+  return [...statuses, ...missingStatuses].sort(
+    (first, second) => first.flight.schedDep - second.flight.schedDep,
+  );
+}
+
+function getRefreshPriority(previousStatus, now) {
+  if (previousStatus === null) return PRIORITY.high;
+  if (isInLiveWindow(buildSnapshot(previousStatus), now)) return PRIORITY.critical;
+  const timeToDepartureMs = previousStatus.flight.schedDep - now;
+  return timeToDepartureMs > 0 && timeToDepartureMs <= MS_PER_DAY ? PRIORITY.medium : PRIORITY.low;
+}
+
+function formatCacheKey({ carrierCode, flightNumber, serviceDate }) {
+  return `status/${carrierCode}/${flightNumber}/${serviceDate}`;
+}
+
+function createNotFoundError() {
+  return new ApiError("flight_not_found", "Flight not found");
+}
+
+export function createStatusLookup({ sources, recordStore, clock, logger, freshSeconds }) {
+  // A failure is not cached, because the user's retry must reach the feed.
+  const cache = createRecordCache({
+    maxEntryCount: MAX_ENTRY_COUNT,
+    retryDelayMs: 0,
+    recordStore,
+    clock,
+    logger,
+  });
+
+  function getStatusExpiryTime({ flight, fetchedAt, missingAt }) {
+    return getExpiryTime(
+      buildSnapshot({ flight, fetchedAt: missingAt ?? fetchedAt }),
+      freshSeconds,
+    );
+  }
+
+  /** With `originIata`, only that leg determines the expiry time. Otherwise all legs do. */
+  function createRequest({ originIata = null, ...query }) {
+    return {
+      key: formatCacheKey(query),
+      getExpiryTime({ value, fetchedAt }) {
+        const statuses = value.filter(
+          ({ flight }) => originIata === null || flight.origin.iata === originIata,
+        );
+        if (statuses.length === 0) return fetchedAt + MISS_MAX_AGE_MS;
+        return Math.min(...statuses.map(getStatusExpiryTime));
+      },
+      async fetchValue(previousStatuses) {
+        const priority = getRefreshPriority(findStatus(previousStatuses, originIata), clock.now());
+        const flights = await sources.flights.fetchFlightsByNumber(query, { priority });
+        const departures = flights.filter(({ serviceDate }) => serviceDate === query.serviceDate);
+        return mergeStatuses(previousStatuses ?? [], departures, clock.now());
+      },
+    };
+  }
+
+  function readStatus(record, originIata) {
+    const status = findStatus(record?.value, originIata);
+    return status && { ...status, expiresAt: getStatusExpiryTime(status) };
+  }
+
+  /** Returns the Flights of a number in schedule order; the last known ones if the feed fails. */
+  async function findFlights({ carrierCode, flightNumber, serviceDate }) {
+    const request = createRequest({ carrierCode, flightNumber, serviceDate });
+    const { record, error } = await cache.fetchEntry(request);
+    if (record === null || record.value.length === 0) throw error ?? createNotFoundError();
+    return record.value.map(({ flight }) => flight);
+  }
+
+  /** Returns the fresh `{ flight, fetchedAt, expiresAt }` of a parsed leg id, or rejects. */
+  async function fetchStatus(leg) {
+    const { record, error } = await cache.fetchEntry(createRequest(leg));
+    const status = readStatus(record, leg.originIata);
+    // The failed refresh may have been for another leg of the number, which ages faster.
+    const isFresh = status !== null && clock.now() < status.expiresAt;
+    if (error !== null && !isFresh) throw error;
+    if (status === null) throw createNotFoundError();
+    return status;
+  }
+
+  /** Returns the last known status of a parsed leg id, or null, without fetching. */
+  function peekStatus(leg) {
+    return readStatus(cache.peekRecord(formatCacheKey(leg)), leg.originIata);
+  }
+
+  return { findFlights, fetchStatus, peekStatus };
+}
