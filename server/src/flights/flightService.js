@@ -14,7 +14,6 @@ import { createReportLoader } from "./reportLoader.js";
 import { createStatusLookup } from "./statusLookup.js";
 
 const MAX_CACHED_REPORT_COUNT = 5000;
-const MAX_RETRY_DELAY_MS = 30_000;
 // A long or late flight is still under way after its date can no longer be looked up.
 const PAST_DATE_ALLOWANCE_MS = 2 * MS_PER_DAY;
 
@@ -31,31 +30,18 @@ function parseRequestedLeg(legId, now) {
 }
 
 /** Serves legs and reports to the routes and the watches. Its methods reject with an ApiError. */
-export function createFlightService({
-  sources,
-  clock,
-  pool,
-  config,
-  logger,
-  model,
-  summaryService,
-}) {
-  const { freshSeconds } = config;
-  const retryDelayMs = Math.min(freshSeconds * 1000, MAX_RETRY_DELAY_MS);
+export function createFlightService(dependencies) {
+  const { clock, pool, logger, summaryService } = dependencies;
   const { runQuery, close } = createCacheDatabase({ pool, logger });
   const recordStore = createRecordStore({ runQuery, clock });
   const reportStore = createReportStore({ runQuery, clock });
-  const sourceOptions = { sources, recordStore, clock, logger, freshSeconds, retryDelayMs };
-  const statusLookup = createStatusLookup(sourceOptions);
+  const statusLookup = createStatusLookup({ ...dependencies, recordStore });
+  const inputLoader = createInputLoader({ ...dependencies, recordStore });
   const reportLoader = createReportLoader({
+    ...dependencies,
     statusLookup,
-    inputLoader: createInputLoader(sourceOptions),
+    inputLoader,
     reportStore,
-    retryDelayMs,
-    clock,
-    logger,
-    model,
-    summaryService,
   });
 
   const reportEntries = new LRUCache({

@@ -13,6 +13,7 @@ const DISTANT_TIERS = [
 ];
 const SETTLED_MAX_AGE_MS = MS_PER_HOUR;
 const COMPLETED_MAX_AGE_MS = 6 * MS_PER_HOUR;
+const MAX_RETRY_DELAY_MS = 30_000;
 
 function isSettled({ status }) {
   return status === "arrived" || status === "cancelled";
@@ -34,14 +35,18 @@ function getRelaxedMaxAgeMs(snapshot, now) {
 }
 
 /** Returns how long a status that is fetched at `now` stays fresh, for requests and for watches. */
-export function getMaxReportAgeMs(snapshot, now, freshSeconds) {
-  const liveMaxAgeMs = freshSeconds * 1000;
-  if (isInLiveWindow(snapshot, now)) return liveMaxAgeMs;
-  return Math.max(liveMaxAgeMs, getRelaxedMaxAgeMs(snapshot, now));
+export function getMaxReportAgeMs(snapshot, now, { freshSeconds, maxAgeSeconds }) {
+  const relaxedMaxAgeMs = isInLiveWindow(snapshot, now) ? 0 : getRelaxedMaxAgeMs(snapshot, now);
+  return Math.min(Math.max(freshSeconds * 1000, relaxedMaxAgeMs), maxAgeSeconds * 1000);
 }
 
 /** Returns the first instant at which a request for this leg calls the flight feed again. */
-export function getExpiryTime(snapshot, freshSeconds) {
+export function getExpiryTime(snapshot, config) {
   const fetchedAt = Date.parse(snapshot.fetchedAt);
-  return fetchedAt + getMaxReportAgeMs(snapshot, fetchedAt, freshSeconds);
+  return fetchedAt + getMaxReportAgeMs(snapshot, fetchedAt, config);
+}
+
+/** Returns how long the outcome of a failed refresh is reused before the source is called again. */
+export function getRetryDelayMs({ freshSeconds }) {
+  return Math.min(freshSeconds * 1000, MAX_RETRY_DELAY_MS);
 }

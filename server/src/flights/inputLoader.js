@@ -3,6 +3,7 @@ import pTimeout from "p-timeout";
 
 import { createRecordCache } from "./cache/recordCache.js";
 import { hasLeftGate } from "./flightProgress.js";
+import { getRetryDelayMs } from "./freshness.js";
 import { needsPosition } from "./inboundPosition.js";
 import {
   createAdvisoryRequest,
@@ -21,21 +22,10 @@ const MAX_ENTRY_COUNT = 10_000;
 const FOLLOW_UP_TIMEOUT_MS = 500;
 
 /** Loads a leg's optional inputs. In this module, a request that is not needed is falsy. */
-export function createInputLoader({
-  sources,
-  recordStore,
-  clock,
-  logger,
-  freshSeconds,
-  retryDelayMs,
-}) {
-  const cache = createRecordCache({
-    maxEntryCount: MAX_ENTRY_COUNT,
-    retryDelayMs,
-    recordStore,
-    clock,
-    logger,
-  });
+export function createInputLoader(dependencies) {
+  const { sources, clock, config } = dependencies;
+  const retryDelayMs = getRetryDelayMs(config);
+  const cache = createRecordCache(dependencies, { maxEntryCount: MAX_ENTRY_COUNT, retryDelayMs });
 
   /** Resolves to false after `timeoutMs`. The late fetches continue and serve the next report. */
   function refreshRecords(requests, timeoutMs) {
@@ -103,7 +93,7 @@ export function createInputLoader({
     if (inbound === undefined) return { nextDay: createDayRequest(status, 1) };
     if (!sources.positions || hasLeftGate(flight) || !needsPosition(inbound, clock.now()))
       return {};
-    return { position: createPositionRequest(sources, flight, freshSeconds) };
+    return { position: createPositionRequest(sources, flight, config) };
   }
 
   /** Returns the `inputs` of `assembleFacts`, and `isComplete`, which is false after a timeout. */

@@ -98,7 +98,7 @@ export function createAdvisoryRequest({ advisories }) {
   return createRequest("advisories", MAX_AGE_MS.advisories, () => advisories.fetchAdvisories());
 }
 
-export function createPositionRequest({ positions }, { registration }, freshSeconds) {
+export function createPositionRequest({ positions }, { registration }, { freshSeconds }) {
   const maxAgeMs = Math.min(MAX_AGE_MS.position, freshSeconds * 1000);
   return createRequest(`position/${registration}`, maxAgeMs, async (previousPosition) =>
     mergePositions(previousPosition, await positions.fetchPosition({ registration })),

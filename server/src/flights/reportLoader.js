@@ -1,9 +1,9 @@
 import { MS_PER_MINUTE } from "@chocks/core/time";
-import pTimeout, { TimeoutError } from "p-timeout";
+import pTimeout from "p-timeout";
 
 import { assembleFacts } from "./assembleFacts.js";
 import { buildReport } from "./buildReport.js";
-import { isInLiveWindow } from "./freshness.js";
+import { getRetryDelayMs, isInLiveWindow } from "./freshness.js";
 
 // With the minimum input timeout and the follow-up requests, a report takes at most 2.7 s.
 const SOURCE_TIMEOUT_MS = 1900;
@@ -14,7 +14,7 @@ const INCOMPLETE_REPORT_MAX_AGE_MS = 5000;
 
 /** Builds `{ report, expiresAt }` for a leg, from the sources or else from its last good report. */
 export function createReportLoader(dependencies) {
-  const { statusLookup, inputLoader, reportStore, clock, retryDelayMs } = dependencies;
+  const { statusLookup, inputLoader, reportStore, clock, config } = dependencies;
 
   async function saveReport(facts, { fetchedAt }) {
     const report = buildReport({ facts, fetchedAt }, dependencies);
@@ -53,8 +53,7 @@ export function createReportLoader(dependencies) {
       const lastReport = (await reportStore.readReport(legId)) ?? cachedReport;
       if (lastReport !== null) {
         const report = await updateFromPosition(leg, lastReport);
-        const maxAgeMs = error instanceof TimeoutError ? INCOMPLETE_REPORT_MAX_AGE_MS : Infinity;
-        return { report, expiresAt: clock.now() + Math.min(retryDelayMs, maxAgeMs) };
+        return { report, expiresAt: clock.now() + getRetryDelayMs(config) };
       }
     }
     // Without a last good report, this waits for a slow feed or rethrows its failure.

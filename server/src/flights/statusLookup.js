@@ -1,6 +1,6 @@
 // Looks flights up by number. A "status" is `{ flight, fetchedAt }` for one leg of that number.
 import { ApiError } from "@chocks/core/apiError";
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@chocks/core/time";
+import { MS_PER_DAY, MS_PER_HOUR } from "@chocks/core/time";
 
 import { PRIORITY } from "../sources/priority.js";
 import { buildSnapshot } from "./buildSnapshot.js";
@@ -61,21 +61,16 @@ function createNotFoundError() {
   return new ApiError("flight_not_found", "Flight not found");
 }
 
-export function createStatusLookup({ sources, recordStore, clock, logger, freshSeconds }) {
+export function createStatusLookup(dependencies) {
+  const { sources, clock, config } = dependencies;
   // A failure is not cached, because the user's retry must reach the feed.
-  const cache = createRecordCache({
+  const cache = createRecordCache(dependencies, {
     maxEntryCount: MAX_ENTRY_COUNT,
     retryDelayMs: 0,
-    recordStore,
-    clock,
-    logger,
   });
 
   function getStatusExpiryTime({ flight, fetchedAt, missingAt }) {
-    return getExpiryTime(
-      buildSnapshot({ flight, fetchedAt: missingAt ?? fetchedAt }),
-      freshSeconds,
-    );
+    return getExpiryTime(buildSnapshot({ flight, fetchedAt: missingAt ?? fetchedAt }), config);
   }
 
   /** With `originIata`, only that leg determines the expiry time. Otherwise all legs do. */

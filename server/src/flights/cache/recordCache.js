@@ -5,9 +5,16 @@ import { LRUCache } from "lru-cache";
  * A request is `{ key, getExpiryTime(record), fetchValue(previousValue) }`. It supplies the expiry
  * time because the legs that share a record need it at different ages.
  */
-export function createRecordCache({ maxEntryCount, retryDelayMs, recordStore, clock, logger }) {
+export function createRecordCache(
+  { recordStore, clock, config, logger },
+  { maxEntryCount, retryDelayMs },
+) {
+  function getExpiryTime(record, request) {
+    return Math.min(request.getExpiryTime(record), record.fetchedAt + config.maxAgeSeconds * 1000);
+  }
+
   function isFresh(record, request) {
-    return record !== null && clock.now() < request.getExpiryTime(record);
+    return record !== null && clock.now() < getExpiryTime(record, request);
   }
 
   async function refreshEntry(key, staleEntry, { context: request }) {
@@ -19,7 +26,7 @@ export function createRecordCache({ maxEntryCount, retryDelayMs, recordStore, cl
       }
       const value = await request.fetchValue(previous?.value ?? null);
       const record = { value, fetchedAt: clock.now() };
-      await recordStore.writeRecord(key, record, request.getExpiryTime(record));
+      await recordStore.writeRecord(key, record, getExpiryTime(record, request));
       return { record, error: null, retryAt: 0 };
     } catch (error) {
       logger.warn({ key, code: error.code }, `Failed to refresh a source record: ${error.message}`);
