@@ -10,9 +10,14 @@ export const PRIORITY = {
   low: "low",
 };
 
-const BUDGET_SHARE_BY_PRIORITY = { critical: 1, high: 0.9, medium: 0.8, low: 0.6 };
+const BUDGET_PERCENT_BY_PRIORITY = { critical: 100, high: 90, medium: 80, low: 60 };
 
 /** Returns the units that the day's total may reach through a call of this `priority`. */
 export function getUnitLimit(priority, unitsPerDay) {
-  return Math.floor(unitsPerDay * BUDGET_SHARE_BY_PRIORITY[priority]);
+  return Math.floor((unitsPerDay * BUDGET_PERCENT_BY_PRIORITY[priority]) / 100);
+}
+
+/** Returns a number that is greater for a call that should leave the request queue earlier. */
+export function getQueueRank(priority) {
+  return BUDGET_PERCENT_BY_PRIORITY[priority];
 }

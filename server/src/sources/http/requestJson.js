@@ -1,0 +1,55 @@
+import { isTaskCancelledError, timeout, TimeoutStrategy } from "cockatiel";
+import { request } from "undici";
+
+/** One failed HTTP request. It holds no URL, header or body text, so it is safe to log. */
+export class FeedRequestError extends Error {
+  constructor(message, { statusCode = null, retryAfterMs = null, isTimeout = false } = {}) {
+    super(message);
+    this.name = "FeedRequestError";
+    this.statusCode = statusCode;
+    this.retryAfterMs = retryAfterMs;
+    this.isTimeout = isTimeout;
+  }
+}
+
+const DEFAULT_RETRY_AFTER_MS = 1000;
+const MAX_RETRY_AFTER_MS = 3_600_000;
+
+// Retry-After is a number of seconds or an HTTP date (RFC 9110, section 10.2.3).
+function getRetryAfterMs({ statusCode, headers }) {
+  const value = headers["retry-after"];
+  const delayMs = /^[\d.]+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now();
+  if (Number.isNaN(delayMs)) return statusCode === 429 ? DEFAULT_RETRY_AFTER_MS : null;
+  return Math.min(Math.max(delayMs, 0), MAX_RETRY_AFTER_MS);
+}
+
+async function fetchResponse(url, { timeoutMs, signal, headers, dispatcher }) {
+  try {
+    return await timeout(timeoutMs, TimeoutStrategy.Aggressive).execute(async (context) => {
+      // undici's request() follows no redirect, so the key header never reaches another host.
+      const response = await request(url, { headers, dispatcher, signal: context.signal });
+      return { ...response, text: await response.body.text() };
+    }, signal);
+  } catch (error) {
+    if (isTaskCancelledError(error)) {
+      throw new FeedRequestError(`No response within ${timeoutMs} ms`, { isTimeout: true });
+    }
+    throw new FeedRequestError(`Transport error ${error.code ?? error.name}`);
+  }
+}
+
+/** Sends one GET and returns its JSON body, or `noContentBody` for a 204. */
+export async function requestJson(url, { noContentBody, ...requestOptions }) {
+  const response = await fetchResponse(url, requestOptions);
+  const { statusCode, text } = response;
+  if (statusCode === 204) return noContentBody;
+  if (statusCode !== 200) {
+    const retryAfterMs = getRetryAfterMs(response);
+    throw new FeedRequestError(`HTTP status ${statusCode}`, { statusCode, retryAfterMs });
+  }
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new FeedRequestError("Response body is not JSON", { statusCode });
+  }
+}

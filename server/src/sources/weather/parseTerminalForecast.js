@@ -1,0 +1,104 @@
+import { z } from "zod";
+
+import { allowMissing, parseRows } from "../parseRows.js";
+import {
+  conditionFieldsSchema,
+  readCeilingFt,
+  readVisibilityM,
+  readWeatherCodes,
+  readWind,
+  unixTimeSchema,
+} from "./parseConditions.js";
+
+const UNKNOWN_CONDITIONS = {
+  windDirectionDeg: null,
+  windKt: null,
+  gustKt: null,
+  visibilityM: null,
+  ceilingFt: null,
+  temperatureC: null,
+  dewPointC: null,
+  weatherCodes: [],
+};
+
+export const tafRowSchema = z.object({
+  icaoId: z.string(),
+  issueTime: z.string().transform(Date.parse).pipe(z.number()),
+  fcsts: z.array(z.unknown()),
+});
+
+const changeGroupSchema = conditionFieldsSchema.extend({
+  timeFrom: unixTimeSchema,
+  timeTo: unixTimeSchema,
+  timeBec: allowMissing(unixTimeSchema),
+  fcstChange: allowMissing(z.enum(["FM", "BECMG", "TEMPO", "PROB"])),
+  probability: allowMissing(z.number().min(0).max(100)),
+});
+
+function isTemporaryGroup({ fcstChange }) {
+  return fcstChange === "TEMPO" || fcstChange === "PROB";
+}
+
+// A group lists only the elements that change. Wind is one element: a new wind ends an old gust.
+function applyGroup(conditions, group) {
+  return {
+    ...conditions,
+    ...(group.wspd === null ? {} : readWind(group)),
+    visibilityM: readVisibilityM(group) ?? conditions.visibilityM,
+    ceilingFt: group.clouds?.length > 0 ? readCeilingFt(group) : conditions.ceilingFt,
+    weatherCodes: group.wxString ? readWeatherCodes(group) : conditions.weatherCodes,
+  };
+}
+
+// A BECMG group's conditions prevail only once its transition ends, at `timeBec`.
+function getPrevailingStart(group) {
+  return group.timeBec ?? group.timeFrom;
+}
+
+function buildPrevailingPeriods(groups) {
+  const periods = [];
+  for (const [index, group] of groups.entries()) {
+    const inheritedConditions = group.fcstChange === "BECMG" ? periods.at(-1) : null;
+    const nextGroup = groups[index + 1];
+    const reachesNextGroup = nextGroup !== undefined && group.timeTo >= nextGroup.timeFrom;
+    periods.push({
+      ...applyGroup(inheritedConditions ?? UNKNOWN_CONDITIONS, group),
+      startsAt: getPrevailingStart(group),
+      endsAt: reachesNextGroup ? getPrevailingStart(nextGroup) : group.timeTo,
+      isTemporary: false,
+      probabilityPercent: null,
+    });
+  }
+  return periods;
+}
+
+// An overlay is split where the prevailing conditions beneath it change.
+function buildTemporaryPeriods(group, prevailingPeriods) {
+  return prevailingPeriods.map((prevailing) => ({
+    ...applyGroup(prevailing, group),
+    startsAt: Math.max(group.timeFrom, prevailing.startsAt),
+    endsAt: Math.min(group.timeBec ?? group.timeTo, prevailing.endsAt),
+    isTemporary: true,
+    probabilityPercent: group.probability,
+  }));
+}
+
+/** Converts a row parsed by `tafRowSchema` to a TerminalForecast. */
+export function convertTafRow(row, logger) {
+  const groups = parseRows(row.fcsts, changeGroupSchema, logger).sort(
+    (first, second) => first.timeFrom - second.timeFrom,
+  );
+  const prevailingPeriods = buildPrevailingPeriods(
+    groups.filter((group) => !isTemporaryGroup(group)),
+  );
+  // During a BECMG transition either set of conditions may apply, so the new set is an overlay.
+  const temporaryPeriods = groups
+    .filter((group) => isTemporaryGroup(group) || group.timeBec !== null)
+    .flatMap((group) => buildTemporaryPeriods(group, prevailingPeriods));
+  return {
+    issuedAt: row.issueTime,
+    periods: [...prevailingPeriods, ...temporaryPeriods].filter(
+      ({ startsAt, endsAt }) => startsAt < endsAt,
+    ),
+  };
+}
