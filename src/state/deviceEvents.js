@@ -1,0 +1,52 @@
+// Each function here returns a function that stops what it started.
+import NetInfo from "@react-native-community/netinfo";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { AppState } from "react-native";
+
+import { clockTicked } from "./slices/session";
+
+const CLOCK_TICK_INTERVAL_MS = 15_000;
+
+export function subscribeToConnectivity({ api, queryClient }) {
+  // The default reachability URL is a third party's.
+  NetInfo.configure({
+    reachabilityUrl: api.healthUrl,
+    reachabilityTest: async (response) => response.status === 200,
+    reachabilityShouldRun: () => api.healthUrl !== null,
+  });
+
+  let wasReachable = null;
+  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    // An unreachable server is not "offline": the user gets a retry button instead of the banner.
+    onlineManager.setOnline(isConnected !== false);
+    // Signing in to a captive portal restores reachability without changing the connection.
+    if (wasReachable === false && isInternetReachable && focusManager.isFocused()) {
+      queryClient.refetchQueries({ type: "active" }, { cancelRefetch: false });
+    }
+    wasReachable = isInternetReachable;
+  });
+}
+
+export function subscribeToAppState({ store, persistor }) {
+  // iOS reports "inactive" under system dialogs, while the app is still on screen.
+  focusManager.setFocused(AppState.currentState !== "background");
+
+  const subscription = AppState.addEventListener("change", (appState) => {
+    if (appState === "active") {
+      store.dispatch(clockTicked(Date.now()));
+      // iOS does not deliver network changes to an app in the background.
+      NetInfo.refresh();
+    } else {
+      persistor.flush();
+    }
+    focusManager.setFocused(appState !== "background");
+  });
+  return () => subscription.remove();
+}
+
+export function startClock({ store }) {
+  const intervalId = setInterval(() => {
+    if (focusManager.isFocused()) store.dispatch(clockTicked(Date.now()));
+  }, CLOCK_TICK_INTERVAL_MS);
+  return () => clearInterval(intervalId);
+}

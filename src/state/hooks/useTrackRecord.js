@@ -1,0 +1,20 @@
+import { MS_PER_HOUR } from "@chocks/core/time";
+import { useQuery } from "@tanstack/react-query";
+
+import { useServices } from "./useServices";
+
+export function useTrackRecord() {
+  const { api } = useServices();
+  const { data, isLoading, error, refetch } = useQuery({
+    queryKey: ["trackRecord"],
+    queryFn: () => api.fetchTrackRecord(),
+    staleTime: MS_PER_HOUR,
+  });
+
+  return {
+    trackRecord: data ?? null,
+    isLoading,
+    errorCode: error?.code ?? null,
+    refresh: () => refetch(),
+  };
+}
