@@ -1,7 +1,7 @@
 // Projects the gate times of one leg. Every result is non-decreasing in every input time.
-import { hasDeparted } from "@chocks/core/status";
 import { MS_PER_MINUTE } from "@chocks/core/time";
 
+import { hasArrived, hasLanded, hasLeftGate } from "../flights/flightProgress.js";
 import { hasFreshLiveReport } from "../flights/flightRecord.js";
 
 const TAXI_OUT_MS = 17 * MS_PER_MINUTE;
@@ -9,11 +9,6 @@ const TAXI_IN_MS = 7 * MS_PER_MINUTE;
 // A flight recovers at most this many minutes plus this share of its scheduled block time.
 const MAX_RECOVERY_BASE_MIN = 15;
 const MAX_RECOVERY_BLOCK_RATIO = 0.1;
-
-export function hasLeftGate(leg) {
-  const recordedTime = leg.actDep ?? leg.actTakeoff ?? leg.actLanding ?? leg.actArr;
-  return recordedTime !== null || hasDeparted(leg.phase);
-}
 
 /** Returns the lower bound for an event that the feed has not reported. A silent feed sets none. */
 function getPendingEventBound(leg, now) {
@@ -36,6 +31,7 @@ function estimateArrivalBeforeLanding(leg, departure) {
   const blockEnd = blockStart + blockMs;
   if (leg.estArr === null) return blockEnd;
   if (!hasLeftGate(leg)) return Math.max(leg.estArr, blockEnd);
+  if (leg.actDep === null && leg.actTakeoff === null) return leg.estArr;
 
   // Airlines often leave `estArr` unrevised, so it applies only as far as it is achievable.
   const maxRecoveryMin =
@@ -51,10 +47,9 @@ export function projectArrival(leg, departure, now) {
       ? estimateArrivalBeforeLanding(leg, departure)
       : leg.actLanding + TAXI_IN_MS;
   if (estimate === null) return null;
-  if (leg.phase === "arrived") return Math.min(estimate, now);
+  if (hasArrived(leg)) return Math.min(estimate, now);
 
   const pendingBound = getPendingEventBound(leg, now);
-  const hasLanded = leg.actLanding !== null || leg.phase === "landed";
-  if (hasLanded) return Math.max(Math.min(estimate, now + TAXI_IN_MS), pendingBound);
+  if (hasLanded(leg)) return Math.max(Math.min(estimate, now + TAXI_IN_MS), pendingBound);
   return Math.max(estimate, pendingBound + TAXI_IN_MS);
 }

@@ -1,5 +1,3 @@
-import { IMPACT } from "./rateConditions.js";
-
 const PRECIP_WORDS = {
   freezing_rain: "freezing rain",
   freezing_drizzle: "freezing drizzle",

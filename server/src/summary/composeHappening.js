@@ -1,0 +1,153 @@
+import { formatDuration } from "@chocks/core/duration";
+import { isLate } from "@chocks/core/status";
+
+import { describeDisruptions } from "./describeDisruptions.js";
+import { describeInbound } from "./describeInbound.js";
+import { formatSentence, formatTiming } from "./sentences.js";
+
+const MAX_SENTENCE_COUNT = 3;
+const MINUTES_PER_DAY = 24 * 60;
+
+function formatLeadTime(minutesToDeparture) {
+  const dayCount = minutesToDeparture / MINUTES_PER_DAY;
+  if (dayCount < 7) return "a few days";
+  if (dayCount < 14) return "over a week";
+  return dayCount < 60 ? "weeks" : "months";
+}
+
+function describeDistant({ flightCode, origin, destination, minutesToDeparture }) {
+  const leadTime = formatLeadTime(minutesToDeparture);
+  return [
+    `${flightCode} from ${origin} to ${destination} is still ${leadTime} away.`,
+    "For now, there is only the timetable and the record of similar flights to go on.",
+  ];
+}
+
+/** Returns the inbound and the disruptions, with whatever delays the flight first. */
+function describeCircumstances(situation) {
+  const inbound = describeInbound(situation);
+  const disruptions = describeDisruptions(situation);
+  if (inbound === null) return disruptions;
+  const sentence = formatSentence(inbound.clause);
+  return inbound.isDelayCause ? [sentence, ...disruptions] : [...disruptions, sentence];
+}
+
+function describeUpcoming(situation) {
+  const { flightCode, destination, snapshot } = situation;
+  const inbound = describeInbound(situation);
+  const disruptions = describeDisruptions(situation);
+  if (inbound?.isDelayCause) {
+    return [`No delay has been posted for ${flightCode}, but ${inbound.clause}.`, ...disruptions];
+  }
+  const liveState = disruptions.length > 0 ? "on schedule for now" : "on schedule";
+  const state = snapshot.isLive ? liveState : "in the timetable, with no live updates yet";
+  return [`${flightCode} to ${destination} is ${state}.`, ...describeCircumstances(situation)];
+}
+
+function describeDelayed(situation) {
+  const { flightCode, origin, snapshot } = situation;
+  const circumstances = describeCircumstances(situation);
+  if (!isLate(snapshot.depDelayMin)) {
+    return [`${flightCode} is delayed, and the airline hasn't given a new time.`, ...circumstances];
+  }
+  const delay = formatDuration(snapshot.depDelayMin);
+  const inbound = describeInbound(situation);
+  const disruptions = describeDisruptions(situation);
+  if (inbound?.isDelayCause) {
+    const lead = formatSentence(`${inbound.clause}, and departure has moved back ${delay}`);
+    return [lead, ...disruptions];
+  }
+  const causeRemark = disruptions.length === 0 ? ", and the cause isn't clear" : "";
+  return [`Departure from ${origin} has moved back ${delay}${causeRemark}.`, ...circumstances];
+}
+
+function describeBoarding(situation) {
+  const { depGate, depDelayMin } = situation.snapshot;
+  const location = depGate === null ? `in ${situation.origin}` : `at gate ${depGate}`;
+  const delay = isLate(depDelayMin) ? `, ${formatDuration(depDelayMin)} behind schedule` : "";
+  return [
+    `${situation.flightCode} to ${situation.destination} is boarding ${location}${delay}.`,
+    ...describeDisruptions(situation),
+  ];
+}
+
+function describeOverdueDeparture(situation) {
+  const { flightCode, origin, snapshot } = situation;
+  const lead = isLate(snapshot.depDelayMin)
+    ? `${flightCode} was already running ${formatTiming(snapshot.depDelayMin)}, and its new time has passed with no departure reported.`
+    : `${flightCode} was due out of ${origin} by now, but no departure has been reported.`;
+  return [lead, ...describeCircumstances(situation)];
+}
+
+function formatTimingSuffix(delayMin) {
+  return delayMin === null ? "" : ` ${formatTiming(delayMin)}`;
+}
+
+function describeUnderWay(situation) {
+  const { flightCode, origin, destination, snapshot } = situation;
+  const timing = formatTimingSuffix(snapshot.depDelayMin);
+  const lead =
+    snapshot.status === "airborne"
+      ? `${flightCode} left ${origin}${timing} and is in the air, bound for ${destination}.`
+      : `${flightCode} to ${destination} left the gate in ${origin}${timing}.`;
+  return [lead, ...describeDisruptions(situation)];
+}
+
+function describeOverdueArrival({ flightCode, destination }) {
+  return [`${flightCode} was due in ${destination} by now, but no landing has been reported.`];
+}
+
+function describeLanded({ flightCode, destination, snapshot }) {
+  const gate = snapshot.arrGate === null ? "the gate" : `gate ${snapshot.arrGate}`;
+  return [`${flightCode} has landed in ${destination} and is heading for ${gate}.`];
+}
+
+function describeTimeGainedOrLost({ snapshot, origin }) {
+  const { depDelayMin, arrDelayMin } = snapshot;
+  if (depDelayMin === null || arrDelayMin === null) return "";
+  if (!isLate(depDelayMin) && !isLate(arrDelayMin)) return "";
+  const link = isLate(depDelayMin) === isLate(arrDelayMin) ? "after" : "despite";
+  return `, ${link} leaving ${origin} ${formatTiming(depDelayMin)}`;
+}
+
+function describeArrived(situation) {
+  const { flightCode, destination, snapshot } = situation;
+  if (snapshot.arrDelayMin === null) return [`${flightCode} has arrived in ${destination}.`];
+  const timing = formatTiming(snapshot.arrDelayMin);
+  return [`${flightCode} reached ${destination} ${timing}${describeTimeGainedOrLost(situation)}.`];
+}
+
+function describeCancelled(situation) {
+  const { flightCode, origin, destination } = situation;
+  return [
+    `${flightCode} from ${origin} to ${destination} has been cancelled.`,
+    ...describeDisruptions(situation),
+  ];
+}
+
+function describeDiversion({ flightCode, origin, destination, diversion, leg, snapshot }) {
+  if (diversion === null) {
+    return `${flightCode} has been diverted on its way to ${destination}. The new airport hasn't been reported yet.`;
+  }
+  const route = snapshot.diversionIata === leg.originIata ? `back to ${origin}` : `to ${diversion}`;
+  return `${flightCode} has been diverted ${route} on its way to ${destination}.`;
+}
+
+const DESCRIBERS_BY_STAGE = {
+  distant: describeDistant,
+  upcoming: describeUpcoming,
+  delayed: describeDelayed,
+  boarding: describeBoarding,
+  departureOverdue: describeOverdueDeparture,
+  underWay: describeUnderWay,
+  arrivalOverdue: describeOverdueArrival,
+  landed: describeLanded,
+  arrived: describeArrived,
+  cancelled: describeCancelled,
+  diverted: (situation) => [describeDiversion(situation), ...describeDisruptions(situation)],
+};
+
+/** Returns the "What's happening" paragraph. */
+export function composeHappening(situation) {
+  return DESCRIBERS_BY_STAGE[situation.stage](situation).slice(0, MAX_SENTENCE_COUNT).join(" ");
+}

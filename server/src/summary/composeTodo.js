@@ -1,0 +1,141 @@
+// No advice may suggest reaching the airport later: airlines withdraw delays without notice.
+import { getCurrentDelayMin, isLate } from "@chocks/core/status";
+
+import { describeInbound } from "./describeInbound.js";
+import { describeRights } from "./passengerRights.js";
+import { formatRoundedDuration, joinSentences } from "./sentences.js";
+
+const CONNECTION_RISK_DELAY_MIN = 30;
+
+function getExpectedDelayMin({ prediction, snapshot }) {
+  return prediction?.delayP50 ?? getCurrentDelayMin(snapshot);
+}
+
+function isConnectionAtRisk(situation) {
+  return (getExpectedDelayMin(situation) ?? 0) >= CONNECTION_RISK_DELAY_MIN;
+}
+
+function formatGate({ snapshot }) {
+  return snapshot.depGate === null ? "the gate" : `gate ${snapshot.depGate}`;
+}
+
+function formatArrivalsHall({ snapshot, destination }) {
+  const { arrTerminal } = snapshot;
+  return arrTerminal === null ? `arrivals in ${destination}` : `Terminal ${arrTerminal} arrivals`;
+}
+
+function formatGreeterAdvice(advice) {
+  return `Meeting the flight? ${advice}`;
+}
+
+function adviseGreeter(situation) {
+  const delayMin = getExpectedDelayMin(situation);
+  const hall = formatArrivalsHall(situation);
+  if (delayMin === null) return formatGreeterAdvice("Check the arrival time with the airline.");
+  if (isLate(delayMin)) return formatGreeterAdvice(`Be ready for a wait at ${hall}.`);
+  const timing = delayMin < 0 ? "a little before" : "by";
+  return formatGreeterAdvice(`Be at ${hall} ${timing} the scheduled time.`);
+}
+
+function adviseConnection(situation) {
+  if (!isConnectionAtRisk(situation)) return null;
+  return `If you have a tight connection in ${situation.destination}, ask the airline about a backup.`;
+}
+
+function adviseDistant({ prediction, destination }) {
+  const needsBuffer = prediction !== null && isLate(prediction.delayP90);
+  return [
+    "Nothing to do yet: check back the day before.",
+    needsBuffer
+      ? `If you're planning a connection or a pickup in ${destination}, leave room for a delay of ${formatRoundedDuration(prediction.delayP90)}.`
+      : `If you're planning a pickup in ${destination}, the scheduled time is a good guide.`,
+  ];
+}
+
+function adviseGateTime(situation) {
+  const gate = formatGate(situation);
+  if (situation.stage === "boarding") return `Go to ${gate} now: doors close before departure.`;
+  if (situation.stage === "departureOverdue") {
+    return `If you're not on board yet, stay near ${gate} and listen for announcements.`;
+  }
+  if (situation.minutesToDeparture <= 0) {
+    return `Stay near ${gate}: boarding can start at short notice.`;
+  }
+  if (situation.stage === "upcoming" && !isLate(getExpectedDelayMin(situation))) {
+    return `Keep to your plans, and be at ${gate} in time for boarding.`;
+  }
+  const reason = describeInbound(situation)?.isDelayCause
+    ? "a change of aircraft can undo a delay"
+    : "delays can shrink without warning";
+  const time = situation.stage === "delayed" ? "original" : "scheduled";
+  return `Be at ${gate} for the ${time} time: ${reason}.`;
+}
+
+function adviseBeforeDeparture(situation) {
+  return [
+    adviseGateTime(situation),
+    describeRights(situation) ?? adviseConnection(situation),
+    adviseGreeter(situation),
+  ];
+}
+
+function adviseOnwardFlight(situation, defaultAdvice) {
+  return isConnectionAtRisk(situation)
+    ? `If you have a connection in ${situation.destination}, check it as soon as you can.`
+    : defaultAdvice;
+}
+
+function adviseUnderWay(situation) {
+  return [
+    adviseOnwardFlight(situation, "If you're on board, there's nothing you need to do."),
+    describeRights(situation),
+    adviseGreeter(situation),
+  ];
+}
+
+function adviseOverdueArrival({ destination }) {
+  return [formatGreeterAdvice(`Check with the airline or the arrivals board in ${destination}.`)];
+}
+
+function adviseAfterLanding(situation) {
+  return [
+    adviseOnwardFlight(situation, "If you're connecting, check the screens for your next gate."),
+    describeRights(situation),
+    formatGreeterAdvice(`Head for ${formatArrivalsHall(situation)}.`),
+  ];
+}
+
+function adviseCancelled(situation) {
+  return [
+    "Rebook now in the airline's app or at its desk.",
+    describeRights(situation),
+    formatGreeterAdvice("Ask your traveller for their new flight number."),
+  ];
+}
+
+function adviseDiverted(situation) {
+  return [
+    "Talk to the airline before making your own way, and keep receipts for any extra costs.",
+    describeRights(situation),
+    formatGreeterAdvice("Ask your traveller where and when they'll arrive."),
+  ];
+}
+
+const ADVISERS_BY_STAGE = {
+  distant: adviseDistant,
+  upcoming: adviseBeforeDeparture,
+  delayed: adviseBeforeDeparture,
+  boarding: adviseBeforeDeparture,
+  departureOverdue: adviseBeforeDeparture,
+  underWay: adviseUnderWay,
+  arrivalOverdue: adviseOverdueArrival,
+  landed: adviseAfterLanding,
+  arrived: adviseAfterLanding,
+  cancelled: adviseCancelled,
+  diverted: adviseDiverted,
+};
+
+/** Returns the "What to do" paragraph: for the traveller, then for whoever meets the flight. */
+export function composeTodo(situation) {
+  return joinSentences(ADVISERS_BY_STAGE[situation.stage](situation));
+}

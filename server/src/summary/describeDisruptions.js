@@ -1,0 +1,28 @@
+import { hasDeparted } from "@chocks/core/status";
+
+import { formatPhrase } from "./sentences.js";
+
+const DISRUPTIVE_IMPACTS = ["moderate", "severe"];
+
+function describeWeather(weatherImpact, city) {
+  if (!weatherImpact?.note || !DISRUPTIVE_IMPACTS.includes(weatherImpact.impact)) return null;
+  const conditions = formatPhrase(weatherImpact.note);
+  return weatherImpact.basis === "forecast"
+    ? `The forecast for ${city} is for ${conditions}.`
+    : `${city} is reporting ${conditions}.`;
+}
+
+function findAdverseNote(factors, factorKey) {
+  return factors.find(({ key, effect }) => key === factorKey && effect === "hurts")?.note ?? null;
+}
+
+/** Returns a sentence for each airport or weather problem that still applies, gravest first. */
+export function describeDisruptions({ snapshot, factors, weather, origin, destination }) {
+  const isAtOrigin = !hasDeparted(snapshot.status) || snapshot.status === "departed";
+  return [
+    findAdverseNote(factors, "advisory"),
+    isAtOrigin ? describeWeather(weather.origin, origin) : null,
+    describeWeather(weather.destination, destination),
+    findAdverseNote(factors, "congestion"),
+  ].filter((sentence) => sentence !== null);
+}

@@ -1,0 +1,57 @@
+import { formatFlightCode } from "@chocks/core/flightCode";
+import { getArrivalTime, getDepartureTime } from "@chocks/core/status";
+import { getMinutesBetween } from "@chocks/core/time";
+
+const DISTANT_MIN_LEAD_MIN = 48 * 60;
+const OVERDUE_DEPARTURE_MIN = 15;
+// A boarding or airborne status is positive evidence, so it stands for longer past its time.
+const OVERDUE_STATUS_MIN = 90;
+
+function getUnderWayStage(snapshot, now) {
+  const unpostedDelayMin = snapshot.estArr === null ? (snapshot.depDelayMin ?? 0) : 0;
+  const overdueMin = getMinutesBetween(getArrivalTime(snapshot), now) ?? 0;
+  return overdueMin - unpostedDelayMin >= OVERDUE_STATUS_MIN ? "arrivalOverdue" : "underWay";
+}
+
+function getPreDepartureStage(snapshot, now) {
+  const { status } = snapshot;
+  const overdueLimitMin = status === "boarding" ? OVERDUE_STATUS_MIN : OVERDUE_DEPARTURE_MIN;
+  const overdueMin = getMinutesBetween(getDepartureTime(snapshot), now);
+  const isOpenEndedDelay = status === "delayed" && snapshot.estDep === null;
+  if (overdueMin >= overdueLimitMin && !isOpenEndedDelay) return "departureOverdue";
+  if (status !== "scheduled") return status;
+  return -overdueMin > DISTANT_MIN_LEAD_MIN ? "distant" : "upcoming";
+}
+
+/** Refines the status by the time left or overdue. Each part of the summary has text per stage. */
+function getStage(snapshot, now) {
+  switch (snapshot.status) {
+    case "scheduled":
+    case "delayed":
+    case "boarding":
+      return getPreDepartureStage(snapshot, now);
+    case "departed":
+    case "airborne":
+      return getUnderWayStage(snapshot, now);
+    default:
+      return snapshot.status;
+  }
+}
+
+/** Returns the report's records plus the stage and the display names that the sentences share. */
+export function buildSituation({ leg, snapshot, prediction, ops, weather }, now) {
+  return {
+    leg,
+    snapshot,
+    ops,
+    weather,
+    factors: prediction?.factors ?? [],
+    prediction: prediction?.delayP50 === null ? null : prediction,
+    stage: getStage(snapshot, now),
+    minutesToDeparture: getMinutesBetween(now, snapshot.schedDep),
+    flightCode: formatFlightCode(leg),
+    origin: leg.originCity ?? leg.originIata,
+    destination: leg.destCity ?? leg.destIata,
+    diversion: snapshot.diversionCity ?? snapshot.diversionIata,
+  };
+}
