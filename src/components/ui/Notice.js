@@ -1,0 +1,31 @@
+import { clsx } from "clsx";
+import { View } from "react-native";
+
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { TextButton } from "./TextButton";
+import { TONE_CLASSES } from "./tones";
+
+/** An inline message. It has a "Try again" button when `onRetry` is given. */
+export function Notice({ title, detail, tone, iconName = "alert-circle-outline", onRetry }) {
+  useAnnouncement(title);
+  return (
+    <View
+      role="alert"
+      className={clsx(
+        "flex-row gap-3 rounded-card border bg-sheet px-4 py-3",
+        TONE_CLASSES[tone].border,
+      )}
+    >
+      <Icon name={iconName} tone={tone} />
+      <View className="flex-1 gap-2">
+        <View accessible className="gap-0.5">
+          <AppText variant="strong">{title}</AppText>
+          <AppText variant="caption">{detail}</AppText>
+        </View>
+        {onRetry && <TextButton label="Try again" onPress={() => onRetry()} />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { formatFlightCode } from "@chocks/core/flightCode";
+
+import { useConfirmation } from "../components/ConfirmationProvider";
+import { formatDate } from "../format/dates";
+import { formatCityPair } from "../format/route";
+import { playDeleteHaptic } from "../haptics";
+import { useFlightActions } from "../state/hooks/useFlightActions";
+
+/** Returns a function that asks before deleting `entry` and resolves to whether it was deleted. */
+export function useDeleteFlightPrompt({ flight, leg }) {
+  const requestConfirmation = useConfirmation();
+  const { deleteFlight } = useFlightActions();
+
+  return async function promptToDelete() {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${formatFlightCode(leg)}?`,
+      message: `${formatCityPair(leg)} on ${formatDate(leg.serviceDate)} will leave My Flights, and its alerts will stop.`,
+      confirmLabel: "Delete flight",
+    });
+    if (isConfirmed) {
+      playDeleteHaptic();
+      deleteFlight(flight.id);
+    }
+    return isConfirmed;
+  };
+}
