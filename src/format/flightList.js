@@ -1,0 +1,95 @@
+import { formatFlightCode } from "@chocks/core/flightCode";
+import { isPredictionOutdated } from "@chocks/core/prediction";
+import { getArrivalTime, getDepartureTime, getStatusLabel, hasDeparted } from "@chocks/core/status";
+
+import { formatRelativeDate } from "./dates";
+import { describeDiversion, formatAirportPair, formatCityPair } from "./route";
+import { describeLateness, isRunningLate } from "./status";
+import { joinDetails, OUTDATED_LABEL } from "./text";
+import { formatLastUpdate, formatTime } from "./times";
+
+const NUMBER_WORDS = ["No", "One", "Two", "Three", "Four", "Five", "Six", "Seven", "Eight", "Nine"];
+
+function spellCount(count) {
+  return NUMBER_WORDS[count] ?? String(count);
+}
+
+/** Returns the line under the title of My Flights: "Three flights. One is running late." */
+export function summarizeFlights(entries) {
+  const activeEntries = entries.filter((entry) => !entry.isCompleted);
+  if (activeEntries.length === 0) return "Nothing coming up.";
+
+  const snapshots = activeEntries.flatMap(({ report }) => (report ? [report.snapshot] : []));
+  const countByState = {
+    cancelled: snapshots.filter(({ status }) => status === "cancelled").length,
+    diverted: snapshots.filter(({ status }) => status === "diverted").length,
+    "running late": snapshots.filter(({ status }) => status !== "arrived").filter(isRunningLate)
+      .length,
+  };
+  const stateSentences = Object.entries(countByState)
+    .filter(([, count]) => count > 0)
+    .map(([state, count]) => {
+      const subject = activeEntries.length === 1 ? "It" : spellCount(count);
+      return `${subject} ${count === 1 ? "is" : "are"} ${state}.`;
+    });
+  const noun = activeEntries.length === 1 ? "flight" : "flights";
+  return [`${spellCount(activeEntries.length)} ${noun}.`, ...stateSentences].join(" ");
+}
+
+/** Returns the event that a row shows: the departure until the flight leaves, then the arrival. */
+function getDisplayedEvent({ leg, report }) {
+  if (report === null) return { verb: "Leaves", time: leg.schedDep, gate: null };
+  const { snapshot } = report;
+  const { status } = snapshot;
+  if (status === "cancelled") return { verb: "Was due out", time: snapshot.schedDep, gate: null };
+  if (!hasDeparted(status)) {
+    return { verb: "Leaves", time: getDepartureTime(snapshot), gate: snapshot.depGate };
+  }
+  const arrivalTime = getArrivalTime(snapshot);
+  if (status === "diverted" || arrivalTime === null) {
+    return { verb: "Left", time: getDepartureTime(snapshot), gate: null };
+  }
+  const verb = status === "arrived" ? "At the gate" : "Arrives";
+  return { verb, time: arrivalTime, gate: snapshot.arrGate };
+}
+
+function getReason({ snapshot, prediction }) {
+  if (snapshot.status === "diverted") return describeDiversion(snapshot);
+  return prediction?.headline ?? null;
+}
+
+/** Returns the display values of one My Flights row. A value that does not apply is null. */
+export function describeFlightRow(entry, { now, clockOptions }) {
+  const { flight, leg, report, isCompleted } = entry;
+  const prediction = isCompleted ? null : (report?.prediction ?? null);
+  const isOutdated = prediction !== null && isPredictionOutdated(prediction, now);
+  const event = getDisplayedEvent(entry);
+  const row = {
+    codeAndRoute: joinDetails([formatFlightCode(leg), formatAirportPair(leg)]),
+    date: formatRelativeDate(leg.serviceDate, now),
+    eventVerb: event.verb,
+    eventTime: formatTime(event.time, clockOptions),
+    gate: event.gate === null ? null : `Gate ${event.gate}`,
+    delay: report && describeLateness(report.snapshot),
+    reason: report && getReason(report),
+    onTimeProb: prediction && prediction.onTimeProb,
+    isOutdated,
+    freshness: joinDetails([
+      formatLastUpdate(flight.lastFetchedAt, now),
+      isOutdated && OUTDATED_LABEL,
+    ]),
+  };
+  const spokenParts = [
+    formatFlightCode(leg),
+    formatCityPair(leg),
+    row.date,
+    isCompleted && "Completed",
+    report && getStatusLabel(report.snapshot),
+    `${row.eventVerb} ${row.eventTime}`,
+    row.delay,
+    row.gate,
+    prediction && `${prediction.onTimeProb}% on time`,
+    row.freshness,
+  ];
+  return { ...row, accessibilityLabel: spokenParts.filter(Boolean).join(", ") };
+}
