@@ -1,0 +1,52 @@
+import { getStatusLabel } from "@chocks/core/status";
+import { clsx } from "clsx";
+import { Text, View } from "react-native";
+
+import { describeLateness, getStatusTone } from "../format/status";
+import { joinDetails } from "../format/text";
+import { formatTimeRange } from "../format/times";
+import { AppText } from "./ui/AppText";
+import { Rating } from "./ui/DetailRow";
+import { SplitRow } from "./ui/SplitRow";
+import { TimelineItem } from "./ui/TimelineItem";
+
+export function RotationLeg({ leg, clockOptions, isFirst, isLast }) {
+  const tone = getStatusTone(leg);
+  const timeRange = formatTimeRange(leg.dep, leg.arr, clockOptions).join(" – ");
+  const caption = joinDetails([
+    `${leg.fromCity ?? leg.from} to ${leg.toCity ?? leg.to}`,
+    describeLateness(leg),
+  ]);
+
+  return (
+    <TimelineItem
+      tone={tone}
+      isPast={leg.status === "arrived"}
+      isFirst={isFirst}
+      isLast={isLast}
+      density="spacious"
+    >
+      <View
+        className={clsx(
+          "gap-1 rounded-card border p-4",
+          leg.isTrackedLeg ? "border-bronze bg-sheet" : "border-transparent",
+        )}
+      >
+        <SplitRow>
+          <AppText variant="heading">
+            {/* Fraunces has no arrow glyph. */}
+            {leg.from} <Text className="font-serif">→</Text> {leg.to}
+          </AppText>
+          <Rating label={getStatusLabel(leg)} tone={tone} />
+        </SplitRow>
+        <AppText variant="codeSmall">{joinDetails([leg.code, timeRange])}</AppText>
+        <AppText variant="caption">{caption}</AppText>
+        {leg.isTrackedLeg && (
+          <AppText variant="label" className="mt-1.5">
+            Your flight
+          </AppText>
+        )}
+      </View>
+    </TimelineItem>
+  );
+}

@@ -1,0 +1,63 @@
+import { View } from "react-native";
+
+import { capitalizeFirstLetter } from "../../format/text";
+import { formatAge } from "../../format/times";
+import { useNow } from "../../state/hooks/useNow";
+import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
+import { Section } from "../ui/Section";
+import { SplitRow } from "../ui/SplitRow";
+import { TimelineItem } from "../ui/TimelineItem";
+
+const TITLE_BY_CHANGE_TYPE = {
+  statusChange: "Status",
+  delayChange: "Timing",
+  gateChange: "Gate",
+  aircraftChange: "Aircraft",
+  crewRisk: "Crew",
+  probDrop: "Odds fell",
+  probRise: "Odds rose",
+};
+
+function ChangeTimeline({ changes }) {
+  const now = useNow();
+  return (
+    <View role="list" className="-my-2">
+      {changes.map((change, index) => (
+        <TimelineItem
+          key={change.id}
+          tone="bronze"
+          density="compact"
+          isPast
+          isFirst={index === 0}
+          isLast={index === changes.length - 1}
+        >
+          <View className="gap-0.5 py-2">
+            <SplitRow>
+              <AppText variant="captionStrong">{TITLE_BY_CHANGE_TYPE[change.type]}</AppText>
+              <AppText variant="caption">
+                {capitalizeFirstLetter(formatAge(change.at, now))}
+              </AppText>
+            </SplitRow>
+            <AppText variant="prose">{change.body}</AppText>
+          </View>
+        </TimelineItem>
+      ))}
+    </View>
+  );
+}
+
+/** `changes` are ordered newest first. */
+export function ChangesCard({ changes }) {
+  return (
+    <Section title="What changed">
+      <Card>
+        {changes.length > 0 ? (
+          <ChangeTimeline changes={changes} />
+        ) : (
+          <AppText variant="reason">Nothing has changed since you saved this flight.</AppText>
+        )}
+      </Card>
+    </Section>
+  );
+}

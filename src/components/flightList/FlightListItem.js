@@ -1,0 +1,22 @@
+import { clsx } from "clsx";
+import { View } from "react-native";
+
+import { Entrance } from "../ui/Entrance";
+import { SectionHeading } from "../ui/Section";
+import { ConnectionLink } from "./ConnectionLink";
+import { FlightRow } from "./FlightRow";
+
+/** Renders one item of `buildListItems`. */
+export function FlightListItem({ entry, sectionTitle, isFeatured, links }) {
+  return (
+    <Entrance>
+      <View className={clsx("gap-3 px-gutter", sectionTitle ? "pt-section" : "pt-3")}>
+        {sectionTitle && <SectionHeading title={sectionTitle} />}
+        {links.map((link) => (
+          <ConnectionLink key={link.connection.arrivingLegId} {...link} departingLeg={entry.leg} />
+        ))}
+        <FlightRow entry={entry} isFeatured={isFeatured} />
+      </View>
+    </Entrance>
+  );
+}
