@@ -2,7 +2,7 @@ import { getRefreshIntervalMs, isCompleted } from "@chocks/core/refresh";
 import { MS_PER_MINUTE } from "@chocks/core/time";
 
 const FINAL_STATUSES = ["arrived", "cancelled"];
-const FINAL_REFRESH_INTERVAL_MS = MS_PER_MINUTE;
+const FINAL_REFRESH_INTERVAL_MS = 5 * MS_PER_MINUTE;
 
 function getSnapshot({ leg, report }) {
   if (report) return report.snapshot;

@@ -27,7 +27,7 @@ export function subscribeToConnectivity({ api, queryClient }) {
   });
 }
 
-export function subscribeToAppState({ store, persistor }) {
+export function subscribeToAppState({ store, persistor, queryClient }) {
   // iOS reports "inactive" under system dialogs, while the app is still on screen.
   focusManager.setFocused(AppState.currentState !== "background");
 
@@ -39,6 +39,8 @@ export function subscribeToAppState({ store, persistor }) {
     } else {
       persistor.flush();
     }
+    // A request suspended with the app would time out on return, in place of a new refresh.
+    if (appState === "background") queryClient.cancelQueries();
     focusManager.setFocused(appState !== "background");
   });
   return () => subscription.remove();

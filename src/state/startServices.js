@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { focusManager, QueryClient } from "@tanstack/react-query";
 
 import { startInAppAlerts } from "../alerts/inAppAlerts";
 import { startPushAlerts } from "../alerts/pushAlerts";
@@ -14,7 +14,11 @@ function createQueryClient() {
   // In networkMode "always", an offline request fails at once instead of pausing.
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: "always", refetchOnReconnect: true, retry: false },
+      queries: {
+        networkMode: "always",
+        refetchOnReconnect: () => focusManager.isFocused(),
+        retry: false,
+      },
       mutations: { networkMode: "always" },
     },
   });

@@ -15,6 +15,14 @@ export async function advanceTime(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Calls `action` and runs the requests, writes and renders it starts. Does not await `action`. */
+export async function runAction(action) {
+  await act(async () => {
+    action();
+  });
+  await advanceTime();
+}
+
 /** Unmounts the app and stops its services. Its storage remains, as after the user quits it. */
 export async function stopApp() {
   await stopRunningApp?.();
