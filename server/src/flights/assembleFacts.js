@@ -19,11 +19,7 @@ function assembleLegs({ now, flight, rotationFlights, position }) {
 
 function assembleAirportFacts(airportInputs, { eventTime, advisories, now }) {
   const { observation, terminalForecast, runwayHeadings, congestion } = airportInputs;
-  // No past weather is kept, so an event in the past gets the current conditions.
-  const weather =
-    eventTime === null
-      ? null
-      : selectConditions({ observation, terminalForecast, time: Math.max(eventTime, now), now });
+  const weather = selectConditions({ observation, terminalForecast, time: eventTime, now });
   return { weather, observation, runwayHeadings, congestion, advisories };
 }
 
