@@ -57,6 +57,8 @@ export function createSources({ config, clock, logger, pool }) {
     positions: connectFeed("positions", createPositionSource, {
       baseUrl: config.positionFeedUrl,
       rateLimit: POSITION_RATE_LIMIT,
+      // At this rate, a retry would displace the request for another aircraft.
+      limits: { maxRetryCount: 0 },
     }),
     close: () => Promise.all(clients.map((client) => client.close())),
   };

@@ -17,7 +17,7 @@ function completeAirport(fields) {
   return {
     iata: fields.iata ?? reference?.iata ?? null,
     icao: fields.icao ?? reference?.icao ?? null,
-    name: reference?.name ?? fields.name,
+    name: fields.name ?? reference?.name ?? null,
     city: fields.municipalityName ?? reference?.city ?? null,
     countryCode: fields.countryCode ?? reference?.countryCode ?? null,
     timeZone: fields.timeZone ?? reference?.timeZone ?? null,

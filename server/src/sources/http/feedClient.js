@@ -1,7 +1,7 @@
 import { setMaxListeners } from "node:events";
 
 import { ApiError } from "@chocks/core/apiError";
-import { isBrokenCircuitError, isTaskCancelledError } from "cockatiel";
+import { isBrokenCircuitError, TaskCancelledError } from "cockatiel";
 import { Agent } from "undici";
 
 import { PRIORITY } from "../priority.js";
@@ -14,6 +14,7 @@ const DEFAULT_LIMITS = {
   requestTimeoutMs: 5000,
   // Covers a whole call: time in the queue, every request and the delays between them.
   deadlineMs: 8000,
+  maxRetryCount: 2,
   retryDelayMs: 200,
   halfOpenAfterMs: 10_000,
   maxResponseBytes: 8 * 1024 * 1024,
@@ -77,7 +78,7 @@ export function createFeedClient({ baseUrl, headers, rateLimit, budget = null, l
     } catch (error) {
       if (error instanceof ApiError) throw error;
       if (!isBrokenCircuitError(error)) logger.warn({ reason: error.message }, "Feed call failed");
-      const isTimeout = error.isTimeout || isTaskCancelledError(error);
+      const isTimeout = error.isTimeout || error instanceof TaskCancelledError;
       throw createSourceError(isTimeout ? "source_timeout" : "source_failed");
     }
   }

@@ -12,7 +12,6 @@ import {
 
 import { FeedRequestError } from "./requestJson.js";
 
-const MAX_RETRY_COUNT = 2;
 const MAX_AWAITED_RETRY_AFTER_MS = 3000;
 const BREAKER_FAILURE_COUNT = 5;
 // These statuses reject one query and say nothing about the feed's health.
@@ -32,7 +31,8 @@ function isFeedFailure({ statusCode }) {
 }
 
 /** Returns one feed's cockatiel policy. Outermost first: deadline, circuit breakers, retries. */
-export function createFeedPolicy({ deadlineMs, retryDelayMs, halfOpenAfterMs }, logger) {
+export function createFeedPolicy(limits, logger) {
+  const { deadlineMs, maxRetryCount, retryDelayMs, halfOpenAfterMs } = limits;
   const failureBreaker = circuitBreaker(handleType(FeedRequestError, isFeedFailure), {
     breaker: new ConsecutiveBreaker(BREAKER_FAILURE_COUNT),
     halfOpenAfter: halfOpenAfterMs,
@@ -47,7 +47,7 @@ export function createFeedPolicy({ deadlineMs, retryDelayMs, halfOpenAfterMs }, 
   });
 
   const retryPolicy = retry(handleType(FeedRequestError, isRetryable), {
-    maxAttempts: MAX_RETRY_COUNT,
+    maxAttempts: maxRetryCount,
     backoff: new ExponentialBackoff({ initialDelay: retryDelayMs }),
   });
 

@@ -1,4 +1,4 @@
-import { isTaskCancelledError, timeout, TimeoutStrategy } from "cockatiel";
+import { TaskCancelledError, timeout, TimeoutStrategy } from "cockatiel";
 import { request } from "undici";
 
 /** One failed HTTP request. It holds no URL, header or body text, so it is safe to log. */
@@ -31,7 +31,8 @@ async function fetchResponse(url, { timeoutMs, signal, headers, dispatcher }) {
       return { ...response, text: await response.body.text() };
     }, signal);
   } catch (error) {
-    if (isTaskCancelledError(error)) {
+    // cockatiel 3.2's isTaskCancelledError() tests the wrong property, hence instanceof.
+    if (error instanceof TaskCancelledError) {
       throw new FeedRequestError(`No response within ${timeoutMs} ms`, { isTimeout: true });
     }
     throw new FeedRequestError(`Transport error ${error.code ?? error.name}`);

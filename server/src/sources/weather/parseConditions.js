@@ -11,7 +11,7 @@ const VISIBILITY_PATTERN =
   /^[PM]?(?=\d)(?<whole>\d+(?:\.\d+)?(?![\d/]))? ?(?:(?<numerator>\d+)\/(?<denominator>[1-9]\d*))?(?:SM|\+)?$/;
 // WMO code table 4678: intensity or proximity, then descriptors and phenomena.
 const WEATHER_CODE_PATTERN =
-  /^[+-]?(VC)?(MI|PR|BC|DR|BL|SH|TS|FZ|DZ|RA|SN|SG|IC|PL|GR|GS|UP|BR|FG|FU|VA|DU|SA|HZ|PY|PO|SQ|FC|SS|DS)+$/;
+  /^[+-]?(VC)?((MI|PR|BC|DR|BL|FZ)?(SH|TS|DZ|RA|SN|SG|IC|PL|GR|GS|UP|BR|FG|FU|VA|DU|SA|HZ|PY|PO|SQ|FC|SS|DS))+$/;
 const CEILING_COVERS = ["BKN", "OVC", "OVX"];
 
 const windSpeedSchema = allowMissing(z.number().min(0).max(250));
