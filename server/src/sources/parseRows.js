@@ -4,12 +4,12 @@ import { createSourceError } from "./sourceError.js";
 
 /** Feeds omit an unknown value or send null. Both parse as null. */
 export function allowMissing(schema) {
-  return schema.nullish().transform((value) => value ?? null);
+  return schema.nullable().default(null);
 }
 
 /** For a descriptive field whose absence misleads nobody: an invalid value parses as null. */
 export function ignoreInvalid(schema) {
-  return schema.nullable().catch(null);
+  return allowMissing(schema).catch(null);
 }
 
 export const optionalTextSchema = ignoreInvalid(z.string().trim().min(1).max(80));

@@ -4,7 +4,7 @@ export const PRIORITY = {
   critical: "critical",
   /** A lookup or first report that a user is waiting for. The default. */
   high: "high",
-  /** The aircraft's rotation. */
+  /** The aircraft's rotation, and the status of a leg that departs within a day. */
   medium: "medium",
   /** Airport boards, aircraft details and refreshes of distant legs. */
   low: "low",

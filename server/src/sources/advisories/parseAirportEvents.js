@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-import { findAirport } from "../../reference/airports.js";
 import { allowMissing, ignoreInvalid, optionalTextSchema } from "../parseRows.js";
 import { describeReason } from "./describeReason.js";
 import { findClosureIntervals } from "./parseClosure.js";
@@ -11,7 +10,6 @@ const IATA_CODE_BY_FAA_ID = {
   BBG: "BKG", CRQ: "CLD", GPI: "FCA", GSN: "SPN", HXD: "HHH",
   IWA: "AZA", JQF: "USA", NYL: "YUM", SAW: "MQT", UNV: "SCE",
 };
-const COVERED_COUNTRY_CODES = ["US", "PR", "VI", "GU", "MP", "AS", "CA"];
 
 const DURATION_PATTERN =
   /^(?=\d)(?:(?<hours>\d+) hours?)?(?: and | )?(?:(?<minutes>\d+) minutes?)?$/;
@@ -90,12 +88,6 @@ export const airportEventsRowSchema = z.object({
   freeForm: ignoreInvalid(noticeSchema),
 });
 
-// A small US field's FAA identifier can equal the IATA code of an airport on another continent.
-function findAirportIata(faaId) {
-  const airport = findAirport(IATA_CODE_BY_FAA_ID[faaId] ?? faaId);
-  return COVERED_COUNTRY_CODES.includes(airport?.countryCode) ? airport.iata : null;
-}
-
 function createAdvisory(type, airportIata, fields) {
   return {
     type,
@@ -113,8 +105,7 @@ function createAdvisory(type, airportIata, fields) {
 
 /** Converts a row parsed by `airportEventsRowSchema` to the Advisories that affect airlines. */
 export function convertAirportEventsRow(row, now) {
-  const airportIata = findAirportIata(row.airportId);
-  if (airportIata === null) return [];
+  const airportIata = IATA_CODE_BY_FAA_ID[row.airportId] ?? row.airportId;
   const closureIntervals = [row.airportClosure, row.freeForm]
     .filter((notice) => notice !== null)
     .flatMap((notice) => findClosureIntervals(notice, now));

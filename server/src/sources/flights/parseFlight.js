@@ -89,7 +89,8 @@ export function convertFlightRow(row, now) {
   const times = readTimes(row, feedPhase, now);
   const phase = refinePhase(feedPhase, times, now);
   return createFlight({
-    ...row.number,
+    carrierCode: row.number.carrierCode,
+    flightNumber: row.number.flightNumber,
     ...times,
     // While the phase is still "delayed", `revisedTime` only repeats the schedule.
     estDep: phase === "delayed" ? null : times.estDep,
