@@ -22,7 +22,9 @@ CREATE TABLE pending_alerts (
   watch_id bigint NOT NULL REFERENCES watches ON DELETE CASCADE,
   type text NOT NULL,
   body text NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL,
+  expires_at timestamptz NOT NULL,
   UNIQUE (watch_id, type)
 );
 

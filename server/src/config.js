@@ -1,6 +1,7 @@
 // Every environment variable of the server. docs/deploying.md describes each one.
 import { z } from "zod";
 
+const FEED_CACHING_TERM_SECONDS = 7 * 24 * 3600;
 const PROXY_RANGE_NAMES = ["loopback", "linklocal", "uniquelocal"];
 
 /** A missing or invalid setting. The message names the variable and omits its value. */
@@ -40,6 +41,7 @@ const serviceSchema = z.object({
   PUSH_RELAY_URL: defineOptional(httpUrl),
   PUSH_RELAY_SECRET: defineOptional(headerValue),
   FRESH_SECONDS: defineInteger(1, 3600).default(180),
+  MAX_AGE_SECONDS: defineInteger(1, FEED_CACHING_TERM_SECONDS).default(FEED_CACHING_TERM_SECONDS),
   JOB_TIMEOUT_SECONDS: defineInteger(1, 3600).default(30),
   REQUESTS_PER_MINUTE: defineInteger(1, 1_000_000_000).default(300),
   TRUSTED_PROXY: defineOptional(proxyAddresses),
@@ -53,7 +55,7 @@ const fullSchema = serviceSchema.extend({
     .string()
     .regex(/^[\w-]+$/, "must be an HTTP header name")
     .default("X-Api-Key"),
-  FLIGHT_FEED_CALLS_PER_SECOND: defineInteger(1, 1_000_000).default(1),
+  FLIGHT_FEED_CALLS_PER_SECOND: defineInteger(1, 1_000_000).default(5),
   FLIGHT_FEED_UNITS_PER_DAY: defineInteger(1, 1_000_000_000).default(1300),
   FLIGHT_FEED_REACH_DAYS: defineInteger(1, 365).default(180),
   WEATHER_FEED_URL: defineOptional(baseUrl),
@@ -92,6 +94,7 @@ function buildServiceConfig(settings) {
       ? { url: settings.PUSH_RELAY_URL, secret: settings.PUSH_RELAY_SECRET }
       : null,
     freshSeconds: settings.FRESH_SECONDS,
+    maxAgeSeconds: settings.MAX_AGE_SECONDS,
     jobTimeoutSeconds: settings.JOB_TIMEOUT_SECONDS,
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     trustedProxy: settings.TRUSTED_PROXY,
