@@ -27,7 +27,7 @@ function describeWorstCase({ prediction, stage }) {
   }
   if (stage === "underWay") return `It's unlikely to be more than ${worstDelay} late.`;
   if (stage === "delayed") {
-    return `The time may slip again: one time in ten, a delay like this passes ${worstDelay}.`;
+    return `The time may slip again: one time in ten, a delay like this runs past ${worstDelay}.`;
   }
   return `One time in ten, a flight like this ends up more than ${worstDelay} late.`;
 }
@@ -70,8 +70,8 @@ function describeArrived({ leg, snapshot }) {
   return [
     snapshot.arrGate === null ? null : `It came in at gate ${snapshot.arrGate}.`,
     isInternational
-      ? "Getting off, any border checks and collecting bags can take a while."
-      : "Getting off and collecting any checked bags takes a little longer.",
+      ? "Allow time for getting off, any border checks and collecting bags."
+      : "Allow a little time for getting off and collecting bags.",
   ];
 }
 
@@ -99,6 +99,7 @@ const DESCRIBERS_BY_STAGE = {
   arrivalOverdue: describeOverdueArrival,
   landed: describeLanded,
   arrived: describeArrived,
+  finished: () => ["This flight is over, so nothing more will change."],
   cancelled: describeCancelled,
   diverted: describeDiverted,
 };

@@ -51,6 +51,10 @@ function describeDelayed(situation) {
     return [`${flightCode} is delayed, and the airline hasn't given a new time.`, ...circumstances];
   }
   const delay = formatDuration(snapshot.depDelayMin);
+  if (snapshot.estDep === null) {
+    const lead = `${flightCode} is at least ${delay} late leaving ${origin}, with no new time yet.`;
+    return [lead, ...circumstances];
+  }
   const inbound = describeInbound(situation);
   const disruptions = describeDisruptions(situation);
   if (inbound?.isDelayCause) {
@@ -102,7 +106,7 @@ function describeLanded({ flightCode, destination, snapshot }) {
   return [`${flightCode} has landed in ${destination} and is heading for ${gate}.`];
 }
 
-function describeTimeGainedOrLost({ snapshot, origin }) {
+function formatDepartureSuffix({ snapshot, origin }) {
   const { depDelayMin, arrDelayMin } = snapshot;
   if (depDelayMin === null || arrDelayMin === null) return "";
   if (!isLate(depDelayMin) && !isLate(arrDelayMin)) return "";
@@ -114,7 +118,7 @@ function describeArrived(situation) {
   const { flightCode, destination, snapshot } = situation;
   if (snapshot.arrDelayMin === null) return [`${flightCode} has arrived in ${destination}.`];
   const timing = formatTiming(snapshot.arrDelayMin);
-  return [`${flightCode} reached ${destination} ${timing}${describeTimeGainedOrLost(situation)}.`];
+  return [`${flightCode} reached ${destination} ${timing}${formatDepartureSuffix(situation)}.`];
 }
 
 function describeCancelled(situation) {
@@ -143,6 +147,7 @@ const DESCRIBERS_BY_STAGE = {
   arrivalOverdue: describeOverdueArrival,
   landed: describeLanded,
   arrived: describeArrived,
+  finished: describeArrived,
   cancelled: describeCancelled,
   diverted: (situation) => [describeDiversion(situation), ...describeDisruptions(situation)],
 };

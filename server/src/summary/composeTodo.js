@@ -1,4 +1,5 @@
 // No advice may suggest reaching the airport later: airlines withdraw delays without notice.
+import { shouldShowOutlook } from "@chocks/core/prediction";
 import { getCurrentDelayMin, isLate } from "@chocks/core/status";
 
 import { describeInbound } from "./describeInbound.js";
@@ -21,7 +22,7 @@ function formatGate({ snapshot }) {
 
 function formatArrivalsHall({ snapshot, destination }) {
   const { arrTerminal } = snapshot;
-  return arrTerminal === null ? `arrivals in ${destination}` : `Terminal ${arrTerminal} arrivals`;
+  return arrTerminal === null ? `${destination} arrivals` : `Terminal ${arrTerminal} arrivals`;
 }
 
 function formatGreeterAdvice(advice) {
@@ -61,14 +62,14 @@ function adviseGateTime(situation) {
   if (situation.minutesToDeparture <= 0) {
     return `Stay near ${gate}: boarding can start at short notice.`;
   }
-  if (situation.stage === "upcoming" && !isLate(getExpectedDelayMin(situation))) {
-    return `Keep to your plans, and be at ${gate} in time for boarding.`;
+  const isDelayPosted = situation.stage === "delayed";
+  const instruction = `Be at ${gate} for the ${isDelayPosted ? "original" : "scheduled"} time`;
+  if (describeInbound(situation)?.isDelayCause) {
+    return `${instruction}: a change of aircraft can undo a delay.`;
   }
-  const reason = describeInbound(situation)?.isDelayCause
-    ? "a change of aircraft can undo a delay"
-    : "delays can shrink without warning";
-  const time = situation.stage === "delayed" ? "original" : "scheduled";
-  return `Be at ${gate} for the ${time} time: ${reason}.`;
+  if (isDelayPosted) return `${instruction}: delays can shrink without warning.`;
+  if (shouldShowOutlook(situation)) return `${instruction}, but be prepared for a delay.`;
+  return `Keep to your plans, and be at ${gate} in time for boarding.`;
 }
 
 function adviseBeforeDeparture(situation) {
@@ -105,6 +106,12 @@ function adviseAfterLanding(situation) {
   ];
 }
 
+function adviseFinished(situation) {
+  const rights = describeRights(situation);
+  if (rights === null) return ["There's nothing more to do."];
+  return [rights, "Keep your boarding pass, and claim from the airline."];
+}
+
 function adviseCancelled(situation) {
   return [
     "Rebook now in the airline's app or at its desk.",
@@ -131,6 +138,7 @@ const ADVISERS_BY_STAGE = {
   arrivalOverdue: adviseOverdueArrival,
   landed: adviseAfterLanding,
   arrived: adviseAfterLanding,
+  finished: adviseFinished,
   cancelled: adviseCancelled,
   diverted: adviseDiverted,
 };

@@ -8,7 +8,7 @@ function describeWeather(weatherImpact, city) {
   if (!weatherImpact?.note || !DISRUPTIVE_IMPACTS.includes(weatherImpact.impact)) return null;
   const conditions = formatPhrase(weatherImpact.note);
   return weatherImpact.basis === "forecast"
-    ? `The forecast for ${city} is for ${conditions}.`
+    ? `The ${city} forecast shows ${conditions}.`
     : `${city} is reporting ${conditions}.`;
 }
 
@@ -16,7 +16,7 @@ function findAdverseNote(factors, factorKey) {
   return factors.find(({ key, effect }) => key === factorKey && effect === "hurts")?.note ?? null;
 }
 
-/** Returns a sentence for each airport or weather problem that still applies, gravest first. */
+/** Returns a sentence for each airport or weather problem that still applies, by severity. */
 export function describeDisruptions({ snapshot, factors, weather, origin, destination }) {
   const isAtOrigin = !hasDeparted(snapshot.status) || snapshot.status === "departed";
   return [

@@ -6,11 +6,23 @@ const DISTANT_MIN_LEAD_MIN = 48 * 60;
 const OVERDUE_DEPARTURE_MIN = 15;
 // A boarding or airborne status is positive evidence, so it stands for longer past its time.
 const OVERDUE_STATUS_MIN = 90;
+const FINISHED_AFTER_MIN = 60;
+
+/** Airlines often post a departure delay without revising the arrival, so the larger one applies. */
+function getMinutesSinceArrival(snapshot, now) {
+  const { actArr, depDelayMin, arrDelayMin } = snapshot;
+  const unpostedDelayMin = Math.max((depDelayMin ?? 0) - (arrDelayMin ?? 0), 0);
+  const elapsedMin = getMinutesBetween(getArrivalTime(snapshot), now) ?? 0;
+  return actArr === null ? elapsedMin - unpostedDelayMin : elapsedMin;
+}
 
 function getUnderWayStage(snapshot, now) {
-  const unpostedDelayMin = snapshot.estArr === null ? (snapshot.depDelayMin ?? 0) : 0;
-  const overdueMin = getMinutesBetween(getArrivalTime(snapshot), now) ?? 0;
-  return overdueMin - unpostedDelayMin >= OVERDUE_STATUS_MIN ? "arrivalOverdue" : "underWay";
+  const isOverdue = getMinutesSinceArrival(snapshot, now) >= OVERDUE_STATUS_MIN;
+  return isOverdue ? "arrivalOverdue" : "underWay";
+}
+
+function getAfterLandingStage(snapshot, now) {
+  return getMinutesSinceArrival(snapshot, now) >= FINISHED_AFTER_MIN ? "finished" : snapshot.status;
 }
 
 function getPreDepartureStage(snapshot, now) {
@@ -33,6 +45,9 @@ function getStage(snapshot, now) {
     case "departed":
     case "airborne":
       return getUnderWayStage(snapshot, now);
+    case "landed":
+    case "arrived":
+      return getAfterLandingStage(snapshot, now);
     default:
       return snapshot.status;
   }

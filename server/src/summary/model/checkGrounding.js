@@ -41,7 +41,7 @@ const TOPIC_PATTERNS = [
   /wind(s|y)?\b|\bgust/, /\b(de-?)?(ice|icy|icing)\b|frost/, /\bhail/, /hurricane|tornado|typhoon/,
   /turbulen/, /\bsunny|clear sk/, /mechanical|maintenance|technical|engine\b/, /\bstrike/,
   /emergency|medical|accident|crash/, /\b(crew|pilot|staffing)/, /ground stop/, /air traffic/,
-  /refund|money back|reimburs/, /compensat/, /voucher|hotel|upgrade|lounge/, /\b(food|meal)/,
+  /weather/, /refund|money back|reimburs/, /compensat/, /voucher|hotel|upgrade|lounge/, /\b(food|meal)/,
 ];
 
 export function findTime(text) {

@@ -1,9 +1,13 @@
 import { getCurrentDelayMin, hasDeparted, isLate } from "@chocks/core/status";
 
+import { extractQuantities, normalizeNumbers } from "./quantities.js";
+
 const CLAUSE_BOUNDARY_PATTERN = /[.,;:!?\n]| (?:and|but|so|because|as|while|since) /;
 const CONDITIONAL_CLAUSE_PATTERN = /^\s*(if|once|when|until|unless)\b/;
 const INBOUND_CLAUSE_PATTERN = /\b(aircraft|plane|inbound|incoming)\b/;
 const ADVERB_PATTERN = / (now|currently|still|already|just|safely|right|slightly|officially)\b/g;
+// Opens a statement about the arrival: "will reach Denver about 35", "landed in Denver".
+const ARRIVAL_SOURCE = String.raw`((\b(will|should|likely|expect|expected)|'ll)( to)? (arrive|land|reach|be)|\b(arrived|landed|reached))( \S+){0,7}`;
 
 function isRunningLate(leg) {
   return leg.status === "delayed" || isLate(getCurrentDelayMin(leg));
@@ -13,7 +17,7 @@ function isOperating({ status }) {
   return status !== "cancelled" && status !== "diverted";
 }
 
-// `isTrue` takes a snapshot or a rotation leg, plus the arrival delay expected for it or null.
+// `isTrue` takes a snapshot or a rotation leg with `expectedDelayMin` added, and the clause.
 const CLAIMS = [
   { pattern: /cancel|called off/, isTrue: ({ status }) => status === "cancelled" },
   { pattern: /diver(t|sion)|rerouted|turned back/, isTrue: ({ status }) => status === "diverted" },
@@ -61,13 +65,21 @@ const CLAIMS = [
     isTrue: (leg) => isRunningLate(leg) || isLate(leg.depDelayMin),
   },
   {
-    pattern:
-      /(\b(will|should|likely|expect|expected)\b|'ll)( to)? (arrive|land|reach|be)( [\p{L}-]+){0,3} (on time|on schedule)|\b(arrived|landed|reached)( [\p{L}-]+){0,3} (on time|early)/u,
-    isTrue: (leg, arrDelayMin) => isOperating(leg) && !isLate(arrDelayMin),
+    pattern: /\b(delayed|(moved|pushed|put) back)( by| for| about)* \d/,
+    isTrue: ({ depDelayMin, arrDelayMin }, clause) =>
+      [depDelayMin, arrDelayMin].includes(extractQuantities(clause)[0]?.value),
   },
   {
-    pattern: /\b(arrived?|land(ed)?|reach(ed)?)\b.* (minutes?|hours?) (early|ahead)/,
-    isTrue: (_leg, arrDelayMin) => arrDelayMin !== null && arrDelayMin < 0,
+    pattern: new RegExp(`${ARRIVAL_SOURCE} (on time|on schedule|early)|expect an on-time`),
+    isTrue: (leg) => isOperating(leg) && !isLate(leg.expectedDelayMin),
+  },
+  {
+    pattern: new RegExp(`${ARRIVAL_SOURCE} (minutes?|hours?) (early|ahead)`),
+    isTrue: ({ expectedDelayMin }) => expectedDelayMin !== null && expectedDelayMin < 0,
+  },
+  {
+    pattern: new RegExp(`${ARRIVAL_SOURCE} (late|behind)\\b`),
+    isTrue: (leg) => isLate(leg.expectedDelayMin),
   },
 ];
 
@@ -79,7 +91,7 @@ const REQUIRED_PATTERNS_BY_STATUS = {
 };
 
 function splitClauses(text) {
-  const normalizedText = text.toLowerCase().replaceAll("’", "'").replace(ADVERB_PATTERN, "");
+  const normalizedText = normalizeNumbers(text).replaceAll("’", "'").replace(ADVERB_PATTERN, "");
   const clauses = normalizedText.split(CLAUSE_BOUNDARY_PATTERN);
   return clauses.filter((clause) => !CONDITIONAL_CLAUSE_PATTERN.test(clause));
 }
@@ -88,9 +100,10 @@ function splitClauses(text) {
 function isClaimTrue(claim, clause, { snapshot, prediction, ops }) {
   const inbound = hasDeparted(snapshot.status) ? null : (ops?.inbound ?? null);
   if (inbound !== null && INBOUND_CLAUSE_PATTERN.test(clause)) {
-    return claim.isTrue(inbound, inbound.arrDelayMin);
+    return claim.isTrue({ ...inbound, expectedDelayMin: getCurrentDelayMin(inbound) }, clause);
   }
-  return claim.isTrue(snapshot, prediction?.delayP50 ?? snapshot.arrDelayMin);
+  const expectedDelayMin = prediction?.delayP50 ?? getCurrentDelayMin(snapshot);
+  return claim.isTrue({ ...snapshot, expectedDelayMin }, clause);
 }
 
 /** Returns the first clause of `text` that contradicts the status in `report`, or null. */

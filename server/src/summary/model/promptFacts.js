@@ -9,8 +9,9 @@ function formatAirport(city, iata) {
   return city === null ? iata : `${city} (${iata})`;
 }
 
-function findAdverseWeatherNote(weatherImpact) {
-  return weatherImpact === null || weatherImpact.impact === "none" ? null : weatherImpact.note;
+function describeAdverseWeather(weatherImpact) {
+  if (!weatherImpact?.note || weatherImpact.impact === "none") return null;
+  return `Weather with a ${weatherImpact.impact} effect on flights. ${weatherImpact.note}`;
 }
 
 /** Returns all that the model is told, as text fields. Its output is checked against the same. */
@@ -22,8 +23,8 @@ export function buildPromptFacts({ leg, snapshot, prediction, weather }, compose
     destination: formatAirport(leg.destCity, leg.destIata),
     status: snapshot.status,
     chanceOfArrivingOnTime: prediction === null ? null : `${prediction.onTimeProb}%`,
-    originWeather: findAdverseWeatherNote(weather.origin),
-    destinationWeather: findAdverseWeatherNote(weather.destination),
+    originWeather: describeAdverseWeather(weather.origin),
+    destinationWeather: describeAdverseWeather(weather.destination),
     situation: composedText.happening,
     outlook: composedText.expect,
     advice: composedText.todo,

@@ -99,6 +99,10 @@ export const SAMPLES = {
     snapshot: { ...TIMETABLE_ONLY, status: "delayed" },
     prediction: buildForecast(30, 28, 100),
   }),
+  delayedPastPostedTime: buildSample(45, {
+    snapshot: { status: "delayed", depDelayMin: 42, arrDelayMin: null },
+    prediction: buildForecast(2, 70, 180),
+  }),
   longDelay: buildSample(60, {
     snapshot: buildDelay(215),
     ops: { ...buildInbound("delayed", 230), crewReplacementRisk: true },
@@ -140,6 +144,7 @@ export const SAMPLES = {
     snapshot: { status: "arrived", depDelayMin: 205, arrDelayMin: 192 },
     prediction: null,
   }),
+  finished: buildSample(280, { snapshot: { status: "arrived" }, prediction: null }),
   cancelled: buildSample(-120, {
     snapshot: { status: "cancelled" },
     prediction: null,
