@@ -18,22 +18,24 @@ import {
 import { getRelevantInputs } from "./relevantInputs.js";
 import { buildRotation, findPreviousLegs } from "./rotation.js";
 
-const MAX_ENTRY_COUNT = 10_000;
+const MAX_CACHE_SIZE = 70_000;
 const FOLLOW_UP_TIMEOUT_MS = 500;
 
 /** Loads a leg's optional inputs. In this module, a request that is not needed is falsy. */
 export function createInputLoader(dependencies) {
   const { sources, clock, config } = dependencies;
   const retryDelayMs = getRetryDelayMs(config);
-  const cache = createRecordCache(dependencies, { maxEntryCount: MAX_ENTRY_COUNT, retryDelayMs });
+  const cache = createRecordCache(dependencies, { maxSize: MAX_CACHE_SIZE, retryDelayMs });
 
   /** Resolves to false after `timeoutMs`. The late fetches continue and serve the next report. */
-  function refreshRecords(requests, timeoutMs) {
-    const refreshes = Promise.all(requests.filter(Boolean).map(cache.fetchEntry));
-    return pTimeout(
-      refreshes.then(() => true),
-      { milliseconds: timeoutMs, fallback: () => false },
-    );
+  async function refreshRecords(requests, timeoutMs) {
+    const refreshes = requests.filter(Boolean).map(cache.fetchEntry);
+    if (refreshes.length === 0) return true;
+    const entries = await pTimeout(Promise.all(refreshes), {
+      milliseconds: timeoutMs,
+      fallback: () => null,
+    });
+    return entries !== null;
   }
 
   function readValue(request) {

@@ -12,6 +12,14 @@ const MIN_INPUT_TIMEOUT_MS = 300;
 const REPORT_MAX_AGE_MS = 5 * MS_PER_MINUTE;
 const INCOMPLETE_REPORT_MAX_AGE_MS = 5000;
 
+/** Another process may have stored a newer report. Either argument may be null. */
+function selectNewerReport(cachedReport, storedReport) {
+  if (cachedReport === null || storedReport === null) return cachedReport ?? storedReport;
+  const isStoredNewer =
+    Date.parse(storedReport.snapshot.fetchedAt) > Date.parse(cachedReport.snapshot.fetchedAt);
+  return isStoredNewer ? storedReport : cachedReport;
+}
+
 /** Builds `{ report, expiresAt }` for a leg, from the sources or else from its last good report. */
 export function createReportLoader(dependencies) {
   const { statusLookup, inputLoader, reportStore, clock, config } = dependencies;
@@ -50,7 +58,7 @@ export function createReportLoader(dependencies) {
       await pTimeout(statusPromise, { milliseconds: SOURCE_TIMEOUT_MS });
     } catch (error) {
       if (error.code === "flight_not_found") throw error;
-      const lastReport = (await reportStore.readReport(legId)) ?? cachedReport;
+      const lastReport = selectNewerReport(cachedReport, await reportStore.readReport(legId));
       if (lastReport !== null) {
         const report = await updateFromPosition(leg, lastReport);
         return { report, expiresAt: clock.now() + getRetryDelayMs(config) };

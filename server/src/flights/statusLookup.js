@@ -9,7 +9,7 @@ import { hasLiveData } from "./flightRecord.js";
 import { getExpiryTime, isInLiveWindow } from "./freshness.js";
 import { mergeFlight } from "./mergeFlight.js";
 
-const MAX_ENTRY_COUNT = 20_000;
+const MAX_CACHE_SIZE = 30_000;
 const MISS_MAX_AGE_MS = MS_PER_HOUR;
 // A leg that vanishes from the feed counts as a gap in the feed for this long, then as removed.
 const MISSING_LEG_RETENTION_MS = 6 * MS_PER_HOUR;
@@ -65,7 +65,7 @@ export function createStatusLookup(dependencies) {
   const { sources, clock, config } = dependencies;
   // A failure is not cached, because the user's retry must reach the feed.
   const cache = createRecordCache(dependencies, {
-    maxEntryCount: MAX_ENTRY_COUNT,
+    maxSize: MAX_CACHE_SIZE,
     retryDelayMs: 0,
   });
 

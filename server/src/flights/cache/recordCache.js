@@ -1,5 +1,10 @@
 import { LRUCache } from "lru-cache";
 
+/** The unit is about a kilobyte: one for the entry, and one for each element of a list value. */
+function estimateEntrySize({ record }) {
+  return 1 + (Array.isArray(record?.value) ? record.value.length : 0);
+}
+
 /**
  * Caches source responses as `{ value, fetchedAt }` records, in memory and in `recordStore`.
  * A request is `{ key, getExpiryTime(record), fetchValue(previousValue) }`. It supplies the expiry
@@ -7,7 +12,7 @@ import { LRUCache } from "lru-cache";
  */
 export function createRecordCache(
   { recordStore, clock, config, logger },
-  { maxEntryCount, retryDelayMs },
+  { maxSize, retryDelayMs },
 ) {
   function getExpiryTime(record, request) {
     return Math.min(request.getExpiryTime(record), record.fetchedAt + config.maxAgeSeconds * 1000);
@@ -36,7 +41,8 @@ export function createRecordCache(
   }
 
   const entries = new LRUCache({
-    max: maxEntryCount,
+    maxSize,
+    sizeCalculation: estimateEntrySize,
     fetchMethod: refreshEntry,
     // Evicting a key must not fail the readers that are waiting for it.
     ignoreFetchAbort: true,
