@@ -16,6 +16,7 @@ const MIN_CRUISE_ALTITUDE_FT = 20_000;
 const TYPICAL_CRUISE_SPEED_KT = 420;
 const MAX_GROUND_SPEED_KT = 650;
 const APPROACH_ALLOWANCE_MS = 8 * MS_PER_MINUTE;
+const MIN_ROUND_TRIP_MS = 90 * MS_PER_MINUTE;
 const TAXI_IN_MS = 7 * MS_PER_MINUTE;
 
 function getFlyingTimeMs(distanceKm, speedKt) {
@@ -35,22 +36,22 @@ function hasPendingLegFromOrigin({ flight, previousLegs }) {
   return lastLegFromOrigin !== undefined && !hasLanded(lastLegFromOrigin);
 }
 
-function isInboundLanded(position, legs) {
-  const [inbound] = legs.previousLegs;
+function isInboundLanded(position, facts) {
+  const [inbound] = facts.previousLegs;
   const routeKm = getDistanceKm(inbound.origin, inbound.destination);
   const earliestLanding =
     (inbound.actDep ?? inbound.schedDep) + getFlyingTimeMs(routeKm, MAX_GROUND_SPEED_KT);
   return (
     getDistanceKm(position, inbound.destination) <= AIRPORT_RADIUS_KM &&
     (position.landedAt ?? position.seenAt) >= earliestLanding &&
-    !hasPendingLegFromOrigin(legs)
+    !hasPendingLegFromOrigin(facts)
   );
 }
 
 /** A position names the aircraft but not its leg, so it must fit the inbound's route. */
-function isInboundAirborne(position, legs) {
-  const [inbound] = legs.previousLegs;
-  if (legs.now - position.seenAt > AIRBORNE_POSITION_MAX_AGE_MS) return false;
+function isInboundAirborne(position, facts) {
+  const [inbound] = facts.previousLegs;
+  if (facts.now - position.seenAt > AIRBORNE_POSITION_MAX_AGE_MS) return false;
 
   const routeKm = getDistanceKm(inbound.origin, inbound.destination);
   const remainingKm = getDistanceKm(position, inbound.destination);
@@ -59,9 +60,9 @@ function isInboundAirborne(position, legs) {
   if (remainingKm <= routeKm && isHeadingToward(position, inbound.destination)) return true;
 
   // From the scheduled departure on, an aircraft that heads away may be flying the tracked leg.
-  if (position.seenAt >= legs.flight.schedDep) return false;
+  if (position.seenAt >= facts.flight.schedDep) return false;
   if (hasLeftGate(inbound)) return true;
-  return remainingKm <= TERMINAL_AREA_RADIUS_KM && !hasPendingLegFromOrigin(legs);
+  return remainingKm <= TERMINAL_AREA_RADIUS_KM && !hasPendingLegFromOrigin(facts);
 }
 
 function estimateLandedArrival(position, inbound) {
@@ -89,15 +90,15 @@ export function needsPosition(inbound, now) {
 }
 
 /** Returns the inbound with the phase and arrival that `position` shows, or else unchanged. */
-export function applyPosition(position, legs) {
-  const [inbound] = legs.previousLegs;
-  if (!needsPosition(inbound, legs.now)) return inbound;
+export function applyPosition(position, facts) {
+  const [inbound] = facts.previousLegs;
+  if (!needsPosition(inbound, facts.now)) return inbound;
   const liveUpdatedAt = position.seenAt;
-  if (position.isOnGround && isInboundLanded(position, legs)) {
+  if (position.isOnGround && isInboundLanded(position, facts)) {
     const estArr = estimateLandedArrival(position, inbound);
     return { ...inbound, phase: "landed", estArr, liveUpdatedAt };
   }
-  if (!position.isOnGround && isInboundAirborne(position, legs)) {
+  if (!position.isOnGround && isInboundAirborne(position, facts)) {
     const estArr = estimateAirborneArrival(position, inbound);
     return { ...inbound, phase: "airborne", estArr, liveUpdatedAt };
   }
@@ -110,7 +111,10 @@ export function mergePositions(previous, current) {
   if (current === null) return previous;
   if (previous === null || !current.isOnGround) return current;
   if (previous.isOnGround) {
-    return getDistanceKm(previous, current) <= AIRPORT_RADIUS_KM ? previous : current;
+    const isSameStop =
+      getDistanceKm(previous, current) <= AIRPORT_RADIUS_KM &&
+      current.seenAt - previous.seenAt < MIN_ROUND_TRIP_MS;
+    return isSameStop ? previous : current;
   }
   const isLandingObserved = current.seenAt - previous.seenAt <= AIRBORNE_POSITION_MAX_AGE_MS;
   return isLandingObserved ? { ...current, landedAt: current.seenAt } : current;

@@ -113,6 +113,11 @@ describe("mergePositions", () => {
     assert.equal(mergePositions(groundPosition, laterPosition), groundPosition);
   });
 
+  test("replaces a ground position from before a possible round trip", () => {
+    const laterPosition = { ...groundPosition, seenAt: getRelativeTime(180) };
+    assert.equal(mergePositions(groundPosition, laterPosition), laterPosition);
+  });
+
   test("keeps the last position when the aircraft stops transmitting", () => {
     assert.equal(mergePositions(groundPosition, null), groundPosition);
   });

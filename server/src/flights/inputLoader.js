@@ -93,8 +93,8 @@ export function createInputLoader(dependencies) {
     const [inbound] = findPreviousLegs(flight, buildRotation(flight, rotationFlights));
     // An inbound that crosses the date line eastward departs on the next local date.
     if (inbound === undefined) return { nextDay: createDayRequest(status, 1) };
-    if (!sources.positions || hasLeftGate(flight) || !needsPosition(inbound, clock.now()))
-      return {};
+    const isPositionRelevant = !hasLeftGate(flight) && needsPosition(inbound, clock.now());
+    if (!sources.positions || !isPositionRelevant) return {};
     return { position: createPositionRequest(sources, flight, config) };
   }
 

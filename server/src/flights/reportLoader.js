@@ -39,14 +39,18 @@ export function createReportLoader(dependencies) {
 
   /** Rebuilds `lastReport` from its expired status only if a position shows the inbound's progress. */
   async function updateFromPosition(leg, lastReport) {
+    const { snapshot, prediction } = lastReport;
+    if (prediction === null || !isInLiveWindow(snapshot, clock.now())) return lastReport;
     const status = statusLookup.peekStatus(leg);
-    const isSameStatus = status?.fetchedAt === Date.parse(lastReport.snapshot.fetchedAt);
-    if (!isSameStatus || !isInLiveWindow(lastReport.snapshot, clock.now())) return lastReport;
+    if (status?.fetchedAt !== Date.parse(snapshot.fetchedAt)) return lastReport;
 
     const { inputs } = await inputLoader.loadInputs(status, MIN_INPUT_TIMEOUT_MS);
+    const seenAt = inputs.position?.seenAt ?? -Infinity;
+    // An old position must not renew `generatedAt`, from which the app marks a forecast outdated.
+    if (seenAt <= Date.parse(prediction.generatedAt)) return lastReport;
+
     const facts = assembleFacts(inputs);
-    const isPositionApplied =
-      inputs.position !== null && facts.previousLegs[0]?.liveUpdatedAt === inputs.position.seenAt;
+    const isPositionApplied = facts.previousLegs[0]?.liveUpdatedAt === seenAt;
     return isPositionApplied ? saveReport(facts, status) : lastReport;
   }
 

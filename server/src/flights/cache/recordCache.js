@@ -1,3 +1,4 @@
+import { ApiError } from "@chocks/core/apiError";
 import { LRUCache } from "lru-cache";
 
 /** The unit is about a kilobyte: one for the entry, and one for each element of a list value. */
@@ -22,6 +23,11 @@ export function createRecordCache(
     return record !== null && clock.now() < getExpiryTime(record, request);
   }
 
+  function logFailure(key, error) {
+    if (error instanceof ApiError) logger.warn({ key, code: error.code }, "Source request failed");
+    else logger.error({ key, err: error }, "Failed to process a source response");
+  }
+
   async function refreshEntry(key, staleEntry, { context: request }) {
     const previous = (await recordStore.acquireLease(key)) ?? staleEntry?.record ?? null;
     try {
@@ -34,7 +40,7 @@ export function createRecordCache(
       await recordStore.writeRecord(key, record, getExpiryTime(record, request));
       return { record, error: null, retryAt: 0 };
     } catch (error) {
-      logger.warn({ key, code: error.code }, `Failed to refresh a source record: ${error.message}`);
+      logFailure(key, error);
       await recordStore.releaseLease(key);
       return { record: previous, error, retryAt: clock.now() + retryDelayMs };
     }
