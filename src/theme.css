@@ -25,7 +25,8 @@
   --text-title--line-height: 42px;
   --text-hero: 56px;
   --text-hero--line-height: 64px;
-  /* These have no line height: a nested unit inherits it, and iOS misaligns an input that has one. */
+  /* These have no line height: nested text inherits it, and iOS misaligns an input that has one. */
+  --text-suffix: 13px;
   --text-unit: 22px;
   --text-input: 22px;
 
@@ -37,6 +38,7 @@
   --spacing-section: 24px;
   --spacing-target: 44px;
   --container-column: 480px;
+  --breakpoint-regular: 375px;
   --radius-card: 14px;
   --shadow-card: 0 2px 10px #1915100d;
   --shadow-overlay: 0 8px 24px #00000040;

@@ -6,6 +6,7 @@ import { describeLateness, getStatusTone } from "../format/status";
 import { joinDetails } from "../format/text";
 import { formatTimeRange } from "../format/times";
 import { AppText } from "./ui/AppText";
+import { CodeLine } from "./ui/CodeLine";
 import { Rating } from "./ui/DetailRow";
 import { SplitRow } from "./ui/SplitRow";
 import { TimelineItem } from "./ui/TimelineItem";
@@ -35,11 +36,11 @@ export function RotationLeg({ leg, clockOptions, isFirst, isLast }) {
         <SplitRow>
           <AppText variant="heading">
             {/* Fraunces has no arrow glyph. */}
-            {leg.from} <Text className="font-serif">→</Text> {leg.to}
+            {leg.from} <Text className="font-sans">→</Text> {leg.to}
           </AppText>
           <Rating label={getStatusLabel(leg)} tone={tone} />
         </SplitRow>
-        <AppText variant="codeSmall">{joinDetails([leg.code, timeRange])}</AppText>
+        <CodeLine primary={leg.code} secondary={timeRange} />
         <AppText variant="caption">{caption}</AppText>
         {leg.isTrackedLeg && (
           <AppText variant="label" className="mt-1.5">

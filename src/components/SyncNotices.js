@@ -21,7 +21,7 @@ export function SyncNotices({ refreshErrorCode, onRetry }) {
           tone="muted"
           iconName="cloud-offline-outline"
           title="You're offline"
-          detail="This is the last that Chocks heard."
+          detail="Flights will update when you reconnect."
         />
       )}
       {hasRefreshFailed && (

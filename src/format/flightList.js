@@ -3,9 +3,9 @@ import { isPredictionOutdated } from "@chocks/core/prediction";
 import { getArrivalTime, getDepartureTime, getStatusLabel, hasDeparted } from "@chocks/core/status";
 
 import { formatRelativeDate } from "./dates";
-import { describeDiversion, formatAirportPair, formatCityPair } from "./route";
+import { describeDiversion, formatCityPair } from "./route";
 import { describeLateness, isRunningLate } from "./status";
-import { joinDetails, OUTDATED_LABEL } from "./text";
+import { OUTDATED_LABEL } from "./text";
 import { formatLastUpdate, formatTime } from "./times";
 
 const NUMBER_WORDS = ["No", "One", "Two", "Three", "Four", "Five", "Six", "Seven", "Eight", "Nine"];
@@ -53,11 +53,6 @@ function getDisplayedEvent({ leg, report }) {
   return { verb, time: arrivalTime, gate: snapshot.arrGate };
 }
 
-function getReason({ snapshot, prediction }) {
-  if (snapshot.status === "diverted") return describeDiversion(snapshot);
-  return prediction?.headline ?? null;
-}
-
 /** Returns the display values of one My Flights row. A value that does not apply is null. */
 export function describeFlightRow(entry, { now, clockOptions }) {
   const { flight, leg, report, isCompleted } = entry;
@@ -65,19 +60,16 @@ export function describeFlightRow(entry, { now, clockOptions }) {
   const isOutdated = prediction !== null && isPredictionOutdated(prediction, now);
   const event = getDisplayedEvent(entry);
   const row = {
-    codeAndRoute: joinDetails([formatFlightCode(leg), formatAirportPair(leg)]),
     date: formatRelativeDate(leg.serviceDate, now),
     eventVerb: event.verb,
     eventTime: formatTime(event.time, clockOptions),
     gate: event.gate === null ? null : `Gate ${event.gate}`,
-    delay: report && describeLateness(report.snapshot),
-    reason: report && getReason(report),
+    lateness: report && describeLateness(report.snapshot),
+    diversion: report?.snapshot.status === "diverted" ? describeDiversion(report.snapshot) : null,
+    headline: prediction && prediction.headline,
     onTimeProb: prediction && prediction.onTimeProb,
     isOutdated,
-    freshness: joinDetails([
-      formatLastUpdate(flight.lastFetchedAt, now),
-      isOutdated && OUTDATED_LABEL,
-    ]),
+    lastUpdate: formatLastUpdate(flight.lastFetchedAt, now),
   };
   const spokenParts = [
     formatFlightCode(leg),
@@ -86,10 +78,12 @@ export function describeFlightRow(entry, { now, clockOptions }) {
     isCompleted && "Completed",
     report && getStatusLabel(report.snapshot),
     `${row.eventVerb} ${row.eventTime}`,
-    row.delay,
+    row.lateness,
+    row.diversion,
     row.gate,
     prediction && `${prediction.onTimeProb}% on time`,
-    row.freshness,
+    row.lastUpdate,
+    isOutdated && OUTDATED_LABEL,
   ];
   return { ...row, accessibilityLabel: spokenParts.filter(Boolean).join(", ") };
 }

@@ -1,7 +1,33 @@
-import { UNKNOWN } from "./text";
 import { formatTime } from "./times";
 
-function getFlightEnds(leg, snapshot) {
+function getLeadingTimeKey({ isVoid, actual, estimated }) {
+  if (isVoid) return "scheduled";
+  if (actual !== null) return "actual";
+  return estimated === null ? "scheduled" : "estimated";
+}
+
+function describeFlightEnd(end, clockOptions) {
+  const { iata, scheduled, estimated, actual, terminal, gate, isVoid } = end;
+  const timeKey = getLeadingTimeKey(end);
+
+  const details = [];
+  if (timeKey !== "scheduled") {
+    details.push({ label: "Scheduled", value: scheduled && formatTime(scheduled, clockOptions) });
+  }
+  if (timeKey === "actual" && estimated !== null && estimated !== actual) {
+    details.push({ label: "Estimated", value: formatTime(estimated, clockOptions) });
+  }
+  if (!isVoid) details.push({ label: "Terminal", value: terminal }, { label: "Gate", value: gate });
+
+  const time = formatTime(end[timeKey], clockOptions);
+  return { caption: `${iata} · ${timeKey}`, time, isVoid, details };
+}
+
+/**
+ * Returns the Status card's `departure` and `arrival` columns. Each has its best known `time`,
+ * `isVoid` if it will not happen, and `details` as `{ label, value }` with null for unknown.
+ */
+export function describeFlightTimes({ leg, snapshot }, clockOptions) {
   const departure = {
     iata: leg.originIata,
     scheduled: snapshot.schedDep,
@@ -20,46 +46,8 @@ function getFlightEnds(leg, snapshot) {
     gate: snapshot.arrGate,
     isVoid: snapshot.status === "cancelled" || snapshot.status === "diverted",
   };
-  return [departure, arrival];
-}
-
-function getLeadingTimeKey({ isVoid, actual, estimated }) {
-  if (isVoid) return "scheduled";
-  if (actual !== null) return "actual";
-  return estimated === null ? "scheduled" : "estimated";
-}
-
-function hasSupersededEstimate({ isVoid, actual, estimated }) {
-  return !isVoid && actual !== null && estimated !== null && actual !== estimated;
-}
-
-/**
- * Returns the Status card's table. `columns` has the best known time of the departure and of the
- * arrival, and `isVoid` when that event will not happen. `rows` are `{ label, values }`.
- */
-export function describeFlightTimes(leg, snapshot, clockOptions) {
-  const ends = getFlightEnds(leg, snapshot);
-  const columns = ends.map((end) => {
-    const timeKey = getLeadingTimeKey(end);
-    const time = formatTime(end[timeKey], clockOptions);
-    return { caption: `${end.iata} · ${timeKey}`, time, isVoid: end.isVoid };
-  });
-  if (snapshot.status === "cancelled") return { columns, rows: [] };
-
-  const rows = [];
-  if (ends.some((end) => getLeadingTimeKey(end) !== "scheduled")) {
-    rows.push({
-      label: "Scheduled",
-      values: ends.map((end) => formatTime(end.scheduled, clockOptions)),
-    });
-  }
-  if (ends.some(hasSupersededEstimate)) {
-    rows.push({
-      label: "Estimated",
-      values: ends.map((end) => formatTime(end.estimated, clockOptions)),
-    });
-  }
-  rows.push({ label: "Terminal", values: ends.map((end) => end.terminal ?? UNKNOWN) });
-  rows.push({ label: "Gate", values: ends.map((end) => end.gate ?? UNKNOWN) });
-  return { columns, rows };
+  return {
+    departure: describeFlightEnd(departure, clockOptions),
+    arrival: describeFlightEnd(arrival, clockOptions),
+  };
 }

@@ -14,7 +14,7 @@ export function useDeleteFlightPrompt({ flight, leg }) {
   return async function promptToDelete() {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${formatFlightCode(leg)}?`,
-      message: `${formatCityPair(leg)} on ${formatDate(leg.serviceDate)} will leave My Flights, and its alerts will stop.`,
+      message: `${formatCityPair(leg)} on ${formatDate(leg.serviceDate)} will be removed, and its alerts will stop.`,
       confirmLabel: "Delete flight",
     });
     if (isConfirmed) {

@@ -11,7 +11,7 @@ const HINT = "The airline code and number on your ticket.";
 const ERROR_MESSAGE = { title: "Enter a flight number like UA 1542", detail: HINT };
 
 export function FlightCodeField({ control, onEdit, onSubmit }) {
-  const placeholderColor = useThemeColor("outline");
+  const placeholderColor = useThemeColor("muted");
   const cursorColor = useThemeColor("bronze");
   const {
     field: { ref, value, onChange, onBlur },
@@ -31,7 +31,7 @@ export function FlightCodeField({ control, onEdit, onSubmit }) {
         onChangeText={onChange}
         onBlur={onBlur}
         onSubmitEditing={onSubmit}
-        placeholder="UA 1542"
+        placeholder="e.g. UA 1542"
         placeholderTextColor={placeholderColor}
         cursorColor={cursorColor}
         autoFocus
@@ -42,7 +42,9 @@ export function FlightCodeField({ control, onEdit, onSubmit }) {
         maxFontSizeMultiplier={1.6}
         className={clsx(
           "min-h-14 rounded-card border bg-sheet px-4 py-2 font-mono text-input text-ink",
-          error ? "border-bad" : "border-outline focus:border-bronze",
+          error
+            ? "border-bad web:outline-bad"
+            : "border-outline focus:border-bronze web:outline-bronze",
         )}
       />
     </FormField>

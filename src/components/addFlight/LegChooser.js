@@ -11,6 +11,7 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useClockOptions } from "../../hooks/useClockOptions";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
+import { CodeLine } from "../ui/CodeLine";
 import { Icon } from "../ui/Icon";
 import { Section } from "../ui/Section";
 
@@ -32,9 +33,7 @@ function LegOption({ leg, isSelected, onSelect }) {
     >
       <View className="flex-1 gap-1">
         <AppText variant="heading">{formatCityPair(leg)}</AppText>
-        <AppText variant="codeSmall">
-          {joinDetails([formatAirportPair(leg), timeRange.join(" – ")])}
-        </AppText>
+        <CodeLine primary={formatAirportPair(leg)} secondary={timeRange.join(" – ")} />
         <AppText variant="caption">
           {joinDetails([formatFlightCode(leg), date, leg.airlineName])}
         </AppText>

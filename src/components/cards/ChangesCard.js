@@ -1,14 +1,17 @@
+import { useState } from "react";
 import { View } from "react-native";
 
 import { capitalizeFirstLetter } from "../../format/text";
 import { formatAge } from "../../format/times";
 import { useNow } from "../../state/hooks/useNow";
 import { AppText } from "../ui/AppText";
-import { Card } from "../ui/Card";
+import { DividedCard } from "../ui/Card";
 import { Section } from "../ui/Section";
 import { SplitRow } from "../ui/SplitRow";
+import { TextButton } from "../ui/TextButton";
 import { TimelineItem } from "../ui/TimelineItem";
 
+const COLLAPSED_CHANGE_COUNT = 5;
 const TITLE_BY_CHANGE_TYPE = {
   statusChange: "Status",
   delayChange: "Timing",
@@ -49,15 +52,25 @@ function ChangeTimeline({ changes }) {
 
 /** `changes` are ordered newest first. */
 export function ChangesCard({ changes }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleChanges = isExpanded ? changes : changes.slice(0, COLLAPSED_CHANGE_COUNT);
+
   return (
     <Section title="What changed">
-      <Card>
+      <DividedCard>
         {changes.length > 0 ? (
-          <ChangeTimeline changes={changes} />
+          <ChangeTimeline changes={visibleChanges} />
         ) : (
           <AppText variant="reason">Nothing has changed since you saved this flight.</AppText>
         )}
-      </Card>
+        {visibleChanges.length < changes.length && (
+          <TextButton
+            label="Show earlier changes"
+            iconName="chevron-down"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </DividedCard>
     </Section>
   );
 }

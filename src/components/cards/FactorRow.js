@@ -8,7 +8,7 @@ import { TONE_CLASSES } from "../ui/tones";
 
 const TONE_BY_EFFECT = { helps: "good", neutral: "muted", hurts: "bad" };
 const MIN_BAR_WIDTH = 4;
-const MAX_BAR_WIDTH = 64;
+const MAX_BAR_WIDTH = 80;
 
 function getFactorName(factorKey, leg) {
   const nameByKey = {

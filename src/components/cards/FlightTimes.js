@@ -1,68 +1,45 @@
-import { clsx } from "clsx";
 import { View } from "react-native";
 
 import { describeFlightTimes } from "../../format/flightTimes";
 import { UNKNOWN } from "../../format/text";
 import { AppText } from "../ui/AppText";
-import { SplitRow } from "../ui/SplitRow";
+import { LargeTime } from "../ui/LargeTime";
 
-function LeadingTime({ caption, time, isVoid, className }) {
-  return (
-    <View accessible className={clsx("max-w-full grow gap-0.5", className)}>
-      <AppText variant="caption">{caption}</AppText>
-      <AppText
-        variant="codeLarge"
-        tone={isVoid ? "muted" : "ink"}
-        className={clsx(isVoid && "line-through")}
-      >
-        {time}
+function DetailLine({ label, value, className }) {
+  if (value === null) {
+    return (
+      <AppText variant="caption" className={className}>
+        {label}: {UNKNOWN}
       </AppText>
-    </View>
-  );
-}
-
-function ValueCell({ value, className }) {
+    );
+  }
   return (
-    <AppText
-      variant={value === UNKNOWN ? "caption" : "codeSmall"}
-      className={clsx("flex-1", className)}
-      maxFontSizeMultiplier={1.5}
-    >
-      {value}
+    <AppText variant="caption" className={className}>
+      {label} <AppText variant="codeSmall">{value}</AppText>
     </AppText>
   );
 }
 
-function ComparisonRow({ label, values: [departureValue, arrivalValue] }) {
+function FlightEndColumn({ caption, time, isVoid, details, textClassName }) {
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}: departure ${departureValue}, arrival ${arrivalValue}`}
-      className="flex-row items-center gap-2"
-    >
-      <ValueCell value={departureValue} />
-      <AppText variant="caption" maxFontSizeMultiplier={1.5}>
-        {label}
+    <View accessible className="flex-1 gap-0.5">
+      <AppText variant="caption" className={textClassName}>
+        {caption}
       </AppText>
-      <ValueCell value={arrivalValue} className="text-right" />
+      <LargeTime time={time} isVoid={isVoid} className={textClassName} />
+      {details.map((detail) => (
+        <DetailLine key={detail.label} {...detail} className={textClassName} />
+      ))}
     </View>
   );
 }
 
-/** Times, terminals and gates, with the departure on the left and the arrival on the right. */
-export function FlightTimes({ leg, snapshot, clockOptions }) {
-  const { columns, rows } = describeFlightTimes(leg, snapshot, clockOptions);
-  const [departure, arrival] = columns;
+export function FlightTimes({ report, clockOptions }) {
+  const { departure, arrival } = describeFlightTimes(report, clockOptions);
   return (
-    <View className="gap-1">
-      <SplitRow>
-        <LeadingTime {...departure} />
-        <LeadingTime {...arrival} className="items-end" />
-      </SplitRow>
-      {rows.map((row) => (
-        <ComparisonRow key={row.label} {...row} />
-      ))}
+    <View className="flex-row gap-2">
+      <FlightEndColumn {...departure} />
+      <FlightEndColumn {...arrival} textClassName="text-right" />
     </View>
   );
 }

@@ -24,13 +24,13 @@ function PercentileRow({ name, frequency, delayMin, schedArr, clockOptions, tone
       ? UNKNOWN
       : `by ${formatTime(addMinutesToIsoTime(schedArr, delayMin), clockOptions)}`;
   return (
-    <View role="listitem" accessible className="flex-row flex-wrap items-baseline gap-x-2">
-      <View className="min-w-32">
+    <View role="listitem" accessible className="flex-row flex-wrap items-center gap-x-2">
+      <View className="max-w-full min-w-30">
         <AppText tone={tone}>
           {frequency} <AppText variant="caption">{name}</AppText>
         </AppText>
       </View>
-      <View className="max-w-full grow flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <View className="max-w-full grow items-end justify-between gap-x-2 regular:flex-row regular:flex-wrap regular:items-center">
         <View className="flex-row items-baseline gap-1">
           <AppText variant="heading" tone={tone}>
             {formatSignedNumber(delayMin)}

@@ -29,7 +29,7 @@ export function StatusCard({ report }) {
         <AppText variant="heading">{describeDiversion(snapshot)}</AppText>
       )}
       <Divider />
-      <FlightTimes leg={leg} snapshot={snapshot} clockOptions={clockOptions} />
+      <FlightTimes report={report} clockOptions={clockOptions} />
       <ArrivalWindow report={report} clockOptions={clockOptions} />
       {clockOptions.timeMode === "device" && (
         <AppText variant="caption">Times follow the clock on this device.</AppText>

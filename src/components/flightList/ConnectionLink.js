@@ -41,7 +41,11 @@ export function ConnectionLink({ connection, arrivingReport, departingLeg, isAdj
           )}
         </View>
         <AppText variant="caption">{detail}</AppText>
-        {hasOdds && isOutdated && <AppText variant="caption">{OUTDATED_LABEL}</AppText>}
+        {hasOdds && isOutdated && (
+          <AppText variant="captionStrong" tone="watch">
+            {OUTDATED_LABEL}
+          </AppText>
+        )}
       </View>
     </View>
   );

@@ -1,12 +1,15 @@
+import { formatFlightCode } from "@chocks/core/flightCode";
 import { View } from "react-native";
 import { ScopedTheme } from "uniwind";
 
-import { formatCityPair } from "../../format/route";
-import { joinDetails } from "../../format/text";
+import { formatAirportPair, formatCityPair } from "../../format/route";
+import { joinDetails, OUTDATED_LABEL } from "../../format/text";
 import { RouteTitle } from "../RouteTitle";
 import { StatusChip } from "../StatusChip";
 import { AppText } from "../ui/AppText";
 import { Card, Divider } from "../ui/Card";
+import { CodeLine } from "../ui/CodeLine";
+import { LargeTime } from "../ui/LargeTime";
 import { SplitRow } from "../ui/SplitRow";
 import { OddsFigure } from "./OddsFigure";
 
@@ -18,16 +21,29 @@ const TIMETABLE_STATE = {
   arrDelayMin: null,
 };
 
-function EntryStatusChip({ entry }) {
-  return <StatusChip flightState={entry.report?.snapshot ?? TIMETABLE_STATE} />;
+function CardHeader({ entry: { leg, report } }) {
+  return (
+    <SplitRow>
+      <CodeLine
+        primary={formatFlightCode(leg)}
+        secondary={formatAirportPair(leg)}
+        className="grow basis-28"
+      />
+      <StatusChip flightState={report?.snapshot ?? TIMETABLE_STATE} />
+    </SplitRow>
+  );
 }
 
 function CardFooter({ row, children }) {
   return (
     <View className="flex-row items-end gap-3">
-      <View className="flex-1 gap-0.5">
+      <View className="flex-1">
         {children}
-        <AppText variant="caption">{row.freshness}</AppText>
+        {row.isOutdated && (
+          <AppText variant="captionStrong" tone="watch">
+            {OUTDATED_LABEL}
+          </AppText>
+        )}
       </View>
       {row.onTimeProb !== null && (
         <OddsFigure
@@ -40,33 +56,29 @@ function CardFooter({ row, children }) {
   );
 }
 
-/** The next flight, dark in both themes. `row` comes from `describeFlightRow`. */
+/** The flight that matters now, dark in both themes. `row` comes from `describeFlightRow`. */
 export function FeaturedFlightCard({ entry, row }) {
+  const reason = row.diversion ?? row.headline;
   return (
     <ScopedTheme theme="dark">
       <Card>
-        <SplitRow>
-          <AppText variant="codeSmall">{row.codeAndRoute}</AppText>
-          <EntryStatusChip entry={entry} />
-        </SplitRow>
+        <CardHeader entry={entry} />
         <View className="gap-1">
           <RouteTitle leg={entry.leg} />
-          {row.reason ? <AppText variant="reason">{row.reason}</AppText> : null}
+          {reason ? <AppText variant="reason">{reason}</AppText> : null}
         </View>
         <Divider />
         <CardFooter row={row}>
-          <AppText variant="caption">{joinDetails([row.date, row.gate])}</AppText>
           <View className="flex-row flex-wrap items-baseline gap-x-2">
-            <AppText variant="caption" tone="ink">
-              {row.eventVerb}
-            </AppText>
-            <AppText variant="codeLarge">{row.eventTime}</AppText>
-            {row.delay && (
-              <AppText variant="caption" tone="ink">
-                {row.delay}
+            <AppText variant="caption">{row.eventVerb}</AppText>
+            <LargeTime time={row.eventTime} />
+            {row.lateness && (
+              <AppText variant="caption" tone="watch">
+                {row.lateness}
               </AppText>
             )}
           </View>
+          <AppText variant="caption">{joinDetails([row.date, row.gate, row.lastUpdate])}</AppText>
         </CardFooter>
       </Card>
     </ScopedTheme>
@@ -74,18 +86,19 @@ export function FeaturedFlightCard({ entry, row }) {
 }
 
 export function CompactFlightCard({ entry, row }) {
+  const eventText = joinDetails([`${row.eventVerb} ${row.eventTime}`, row.lateness]);
   return (
     <Card>
-      <SplitRow>
+      <View className="gap-0.5">
+        <CardHeader entry={entry} />
         <AppText variant="heading">{formatCityPair(entry.leg)}</AppText>
-        <EntryStatusChip entry={entry} />
-      </SplitRow>
-      <CardFooter row={row}>
-        <AppText variant="codeSmall">{row.codeAndRoute}</AppText>
-        <AppText variant="caption">
-          {joinDetails([row.date, `${row.eventVerb} ${row.eventTime}`, row.delay])}
-        </AppText>
-      </CardFooter>
+        <CardFooter row={row}>
+          <AppText variant="caption" tone="ink">
+            {row.diversion ?? eventText}
+          </AppText>
+          <AppText variant="caption">{joinDetails([row.date, row.lastUpdate])}</AppText>
+        </CardFooter>
+      </View>
     </Card>
   );
 }

@@ -1,8 +1,15 @@
 import { findConnections } from "@chocks/core/connection";
 import { hasDeparted } from "@chocks/core/status";
 
-function getFirstSectionTitle({ report }) {
-  return report !== null && hasDeparted(report.snapshot.status) ? "Now" : "Next";
+function getStatus({ report }) {
+  return report?.snapshot.status ?? "scheduled";
+}
+
+function getSectionName(entry, links, previousSectionName) {
+  if (entry.isCompleted) return "Completed";
+  if (links.some((link) => link.isAdjacent)) return previousSectionName;
+  if (previousSectionName === "Next" || previousSectionName === "Later") return "Later";
+  return hasDeparted(getStatus(entry)) ? "Now" : "Next";
 }
 
 /**
@@ -11,29 +18,26 @@ function getFirstSectionTitle({ report }) {
  * entry, each `{ connection, arrivingReport, isAdjacent }`.
  */
 export function buildListItems(entries) {
-  const activeEntries = entries.filter((entry) => !entry.isCompleted && entry.report !== null);
-  const connections = findConnections(activeEntries.map((entry) => entry.report));
-  const reportByLegId = new Map(entries.map(({ leg, report }) => [leg.legId, report]));
+  const activeEntries = entries.filter((entry) => !entry.isCompleted);
+  const featuredEntry =
+    activeEntries.find((entry) => getStatus(entry) !== "arrived") ?? activeEntries[0];
+  const reports = activeEntries.map((entry) => entry.report).filter(Boolean);
+  const connections = findConnections(reports);
 
   const items = [];
-  let currentTitle = null;
+  let previousSectionName = null;
   for (const [index, entry] of entries.entries()) {
     const links = connections
       .filter((connection) => connection.departingLegId === entry.leg.legId)
       .map((connection) => ({
         connection,
-        arrivingReport: reportByLegId.get(connection.arrivingLegId),
+        arrivingReport: reports.find(({ leg }) => leg.legId === connection.arrivingLegId),
         isAdjacent: entries[index - 1]?.leg.legId === connection.arrivingLegId,
       }));
-
-    let title = "Later";
-    if (entry.isCompleted) title = "Completed";
-    else if (index === 0) title = getFirstSectionTitle(entry);
-    else if (links.some((link) => link.isAdjacent)) title = currentTitle;
-
-    const sectionTitle = title === currentTitle ? null : title;
-    items.push({ entry, sectionTitle, isFeatured: index === 0 && !entry.isCompleted, links });
-    currentTitle = title;
+    const sectionName = getSectionName(entry, links, previousSectionName);
+    const sectionTitle = sectionName === previousSectionName ? null : sectionName;
+    items.push({ entry, sectionTitle, isFeatured: entry === featuredEntry, links });
+    previousSectionName = sectionName;
   }
   return items;
 }

@@ -25,7 +25,7 @@ export function SwitchRow({ label, detail, value, disabled, onChange }) {
         <AppText variant="caption">{detail}</AppText>
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

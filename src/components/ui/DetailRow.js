@@ -8,7 +8,9 @@ export function DetailRow({ title, detail, children }) {
   return (
     <View accessible className="gap-0.5">
       <SplitRow>
-        <AppText variant="strong">{title}</AppText>
+        <AppText variant="strong" className="grow basis-28">
+          {title}
+        </AppText>
         {children}
       </SplitRow>
       {detail ? <AppText variant="caption">{detail}</AppText> : null}

@@ -25,7 +25,11 @@ export function ScreenHeader({ title, children }) {
   return (
     <View className="flex-row items-center px-2 py-1.5">
       <IconButton label="Back" iconName="chevron-back" onPress={() => navigation.goBack()} />
-      <AppText variant="codeSmall" maxFontSizeMultiplier={1.4} className="flex-1 text-center">
+      <AppText
+        variant="codeSmall"
+        maxFontSizeMultiplier={1.4}
+        className="flex-1 text-center regular:text-body"
+      >
         {title}
       </AppText>
       <View className="min-w-target flex-row">{children}</View>

@@ -9,7 +9,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row flex-wrap rounded-card border border-divider bg-sheet p-0.75"
+      className="flex-row flex-wrap rounded-card border border-divider bg-card p-0.75"
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -21,7 +21,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             className={clsx(
               "min-h-target min-w-target grow items-center justify-center rounded-xl border px-2 active:opacity-60",
-              isSelected ? "border-bronze bg-paper" : "border-transparent",
+              isSelected ? "border-bronze bg-sheet" : "border-transparent",
             )}
           >
             <AppText variant="captionStrong" tone={isSelected ? "ink" : "muted"}>
