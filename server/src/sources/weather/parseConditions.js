@@ -14,6 +14,17 @@ const WEATHER_CODE_PATTERN =
   /^[+-]?(VC)?((MI|PR|BC|DR|BL|FZ)?(SH|TS|DZ|RA|SN|SG|IC|PL|GR|GS|UP|BR|FG|FU|VA|DU|SA|HZ|PY|PO|SQ|FC|SS|DS))+$/;
 const CEILING_COVERS = ["BKN", "OVC", "OVX"];
 
+const UNKNOWN_CONDITIONS = {
+  windDirectionDeg: null,
+  windKt: null,
+  gustKt: null,
+  visibilityM: null,
+  ceilingFt: null,
+  temperatureC: null,
+  dewPointC: null,
+  weatherCodes: [],
+};
+
 const windSpeedSchema = allowMissing(z.number().min(0).max(250));
 
 /** Parses Unix seconds to epoch ms. */
@@ -35,12 +46,12 @@ export const conditionFieldsSchema = z.object({
   ),
 });
 
-export function readWind({ wdir, wspd, wgst }) {
+function readWind({ wdir, wspd, wgst }) {
   return { windDirectionDeg: wdir === "VRB" ? null : wdir, windKt: wspd, gustKt: wgst };
 }
 
 /** Returns metres, or null if `visib` is unreadable. "More than" and "less than" give the bound. */
-export function readVisibilityM({ visib }) {
+function readVisibilityM({ visib }) {
   const match = VISIBILITY_PATTERN.exec(String(visib));
   if (!match) return null;
   const { whole = 0, numerator = 0, denominator = 1 } = match.groups;
@@ -49,7 +60,7 @@ export function readVisibilityM({ visib }) {
 }
 
 /** `vertVis` can remain from an earlier period, so it counts only beside an obscured (OVX) layer. */
-export function readCeilingFt({ clouds, vertVis }) {
+function readCeilingFt({ clouds, vertVis }) {
   const heights = (clouds ?? [])
     .filter(({ cover }) => CEILING_COVERS.includes(cover))
     .map(({ cover, base }) => (cover === "OVX" ? (vertVis ?? base) : base))
@@ -57,6 +68,20 @@ export function readCeilingFt({ clouds, vertVis }) {
   return heights.length === 0 ? null : Math.min(...heights);
 }
 
-export function readWeatherCodes({ wxString }) {
+function readWeatherCodes({ wxString }) {
   return (wxString ?? "").split(" ").filter((code) => WEATHER_CODE_PATTERN.test(code));
+}
+
+/**
+ * Returns the Conditions in `fields`. An element that is absent keeps its `inherited` value, as in a
+ * TAF change group. Wind is one element, so a new wind ends an inherited gust.
+ */
+export function readConditions(fields, inherited = UNKNOWN_CONDITIONS) {
+  return {
+    ...inherited,
+    ...(fields.wspd === null ? {} : readWind(fields)),
+    visibilityM: readVisibilityM(fields) ?? inherited.visibilityM,
+    ceilingFt: fields.clouds?.length > 0 ? readCeilingFt(fields) : inherited.ceilingFt,
+    weatherCodes: fields.wxString ? readWeatherCodes(fields) : inherited.weatherCodes,
+  };
 }

@@ -1,14 +1,7 @@
 import { z } from "zod";
 
 import { allowMissing } from "../parseRows.js";
-import {
-  conditionFieldsSchema,
-  readCeilingFt,
-  readVisibilityM,
-  readWeatherCodes,
-  readWind,
-  unixTimeSchema,
-} from "./parseConditions.js";
+import { conditionFieldsSchema, readConditions, unixTimeSchema } from "./parseConditions.js";
 
 const temperatureSchema = allowMissing(z.number().min(-100).max(70));
 
@@ -18,7 +11,7 @@ export const metarRowSchema = conditionFieldsSchema.extend({
   obsTime: unixTimeSchema,
   temp: temperatureSchema,
   dewp: temperatureSchema,
-  // A METAR gives hundreds of feet and a TAF gives feet, although the feed's schema says feet for both.
+  // A METAR gives hundreds of feet, although the feed's schema says feet.
   vertVis: allowMissing(
     z
       .number()
@@ -30,12 +23,9 @@ export const metarRowSchema = conditionFieldsSchema.extend({
 /** Converts a row parsed by `metarRowSchema` to an Observation. */
 export function convertMetarRow(row) {
   return {
-    ...readWind(row),
-    visibilityM: readVisibilityM(row),
-    ceilingFt: readCeilingFt(row),
+    ...readConditions(row),
     temperatureC: row.temp,
     dewPointC: row.dewp,
-    weatherCodes: readWeatherCodes(row),
     observedAt: row.obsTime,
   };
 }

@@ -1,25 +1,7 @@
 import { z } from "zod";
 
 import { allowMissing, parseRows } from "../parseRows.js";
-import {
-  conditionFieldsSchema,
-  readCeilingFt,
-  readVisibilityM,
-  readWeatherCodes,
-  readWind,
-  unixTimeSchema,
-} from "./parseConditions.js";
-
-const UNKNOWN_CONDITIONS = {
-  windDirectionDeg: null,
-  windKt: null,
-  gustKt: null,
-  visibilityM: null,
-  ceilingFt: null,
-  temperatureC: null,
-  dewPointC: null,
-  weatherCodes: [],
-};
+import { conditionFieldsSchema, readConditions, unixTimeSchema } from "./parseConditions.js";
 
 export const tafRowSchema = z.object({
   icaoId: z.string(),
@@ -39,17 +21,6 @@ function isTemporaryGroup({ fcstChange }) {
   return fcstChange === "TEMPO" || fcstChange === "PROB";
 }
 
-// A group lists only the elements that change. Wind is one element: a new wind ends an old gust.
-function applyGroup(conditions, group) {
-  return {
-    ...conditions,
-    ...(group.wspd === null ? {} : readWind(group)),
-    visibilityM: readVisibilityM(group) ?? conditions.visibilityM,
-    ceilingFt: group.clouds?.length > 0 ? readCeilingFt(group) : conditions.ceilingFt,
-    weatherCodes: group.wxString ? readWeatherCodes(group) : conditions.weatherCodes,
-  };
-}
-
 // A BECMG group's conditions prevail only once its transition ends, at `timeBec`.
 function getPrevailingStart(group) {
   return group.timeBec ?? group.timeFrom;
@@ -58,11 +29,11 @@ function getPrevailingStart(group) {
 function buildPrevailingPeriods(groups) {
   const periods = [];
   for (const [index, group] of groups.entries()) {
-    const inheritedConditions = group.fcstChange === "BECMG" ? periods.at(-1) : null;
+    const inheritedConditions = group.fcstChange === "BECMG" ? periods.at(-1) : undefined;
     const nextGroup = groups[index + 1];
     const reachesNextGroup = nextGroup !== undefined && group.timeTo >= nextGroup.timeFrom;
     periods.push({
-      ...applyGroup(inheritedConditions ?? UNKNOWN_CONDITIONS, group),
+      ...readConditions(group, inheritedConditions),
       startsAt: getPrevailingStart(group),
       endsAt: reachesNextGroup ? getPrevailingStart(nextGroup) : group.timeTo,
       isTemporary: false,
@@ -75,7 +46,7 @@ function buildPrevailingPeriods(groups) {
 // An overlay is split where the prevailing conditions beneath it change.
 function buildTemporaryPeriods(group, prevailingPeriods) {
   return prevailingPeriods.map((prevailing) => ({
-    ...applyGroup(prevailing, group),
+    ...readConditions(group, prevailing),
     startsAt: Math.max(group.timeFrom, prevailing.startsAt),
     endsAt: Math.min(group.timeBec ?? group.timeTo, prevailing.endsAt),
     isTemporary: true,
