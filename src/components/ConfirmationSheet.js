@@ -28,7 +28,7 @@ export function ConfirmationSheet({ title, message, confirmLabel, isVisible, onA
           style={{ paddingBottom: bottom }}
           onAccessibilityEscape={handleCancel}
         >
-          <ScrollView alwaysBounceVertical={false}>
+          <ScrollView alwaysBounceVertical={false} className="grow-0">
             <View className="gap-3 px-gutter py-section">
               <AppText variant="heading" headingLevel={2}>
                 {title}

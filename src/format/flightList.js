@@ -37,20 +37,23 @@ export function summarizeFlights(entries) {
 }
 
 /** Returns the event that a row shows: the departure until the flight leaves, then the arrival. */
-function getDisplayedEvent({ leg, report }) {
-  if (report === null) return { verb: "Leaves", time: leg.schedDep, gate: null };
-  const { snapshot } = report;
-  const { status } = snapshot;
-  if (status === "cancelled") return { verb: "Was due out", time: snapshot.schedDep, gate: null };
-  if (!hasDeparted(status)) {
-    return { verb: "Leaves", time: getDepartureTime(snapshot), gate: snapshot.depGate };
+function getDisplayedEvent({ leg, report, isCompleted }) {
+  const snapshot = report?.snapshot;
+  if (!snapshot || !hasDeparted(snapshot.status)) {
+    if (isCompleted || snapshot?.status === "cancelled") {
+      return { verb: "Was due out", time: leg.schedDep };
+    }
+    return { verb: "Leaves", time: getDepartureTime(snapshot ?? leg), gate: snapshot?.depGate };
   }
+
   const arrivalTime = getArrivalTime(snapshot);
-  if (status === "diverted" || arrivalTime === null) {
-    return { verb: "Left", time: getDepartureTime(snapshot), gate: null };
+  if (snapshot.status === "diverted" || arrivalTime === null) {
+    return { verb: snapshot.actDep ? "Left" : "Was due out", time: getDepartureTime(snapshot) };
   }
-  const verb = status === "arrived" ? "At the gate" : "Arrives";
-  return { verb, time: arrivalTime, gate: snapshot.arrGate };
+  const arrival = { time: arrivalTime, gate: snapshot.arrGate };
+  if (snapshot.actArr !== null) return { verb: "At the gate", ...arrival };
+  const isPast = isCompleted || snapshot.status === "arrived";
+  return { verb: isPast ? "Was due in" : "Arrives", ...arrival };
 }
 
 /** Returns the display values of one My Flights row. A value that does not apply is null. */
@@ -63,7 +66,7 @@ export function describeFlightRow(entry, { now, clockOptions }) {
     date: formatRelativeDate(leg.serviceDate, now),
     eventVerb: event.verb,
     eventTime: formatTime(event.time, clockOptions),
-    gate: event.gate === null ? null : `Gate ${event.gate}`,
+    gate: event.gate ? `Gate ${event.gate}` : null,
     lateness: report && describeLateness(report.snapshot),
     diversion: report?.snapshot.status === "diverted" ? describeDiversion(report.snapshot) : null,
     headline: prediction && prediction.headline,

@@ -1,0 +1,76 @@
+import { buildReport } from "@chocks/core/testing/buildReport";
+import { MS_PER_MINUTE } from "@chocks/core/time";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
+
+import { setNetworkState } from "../testing/mockDevice";
+import { pressControl, renderAppShell } from "../testing/renderAppShell";
+import { advanceTime, runAction } from "../testing/renderWithServices";
+
+function getRow() {
+  return screen.getByRole("button", { name: /^XY 123, / });
+}
+
+async function invokeDeleteAction() {
+  const row = getRow();
+  await runAction(() =>
+    fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "delete" } }),
+  );
+}
+
+test("a fresh install shows the empty state", async () => {
+  await renderAppShell();
+
+  expect(screen.getByText("No flights yet")).toBeOnTheScreen();
+});
+
+test("a row shows the route, the status and the odds", async () => {
+  await renderAppShell({ reports: [buildReport()] });
+
+  expect(getRow()).toHaveTextContent(/ORD → DEN.*On time.*Chicago to Denver.*84%/);
+});
+
+test("going offline shows the banner", async () => {
+  await renderAppShell({ reports: [buildReport()] });
+
+  await setNetworkState({ isConnected: false });
+
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+});
+
+test("pull to refresh updates the rows", async () => {
+  const { api } = await renderAppShell({ reports: [buildReport()] });
+  api.setReport(buildReport({ prediction: { onTimeProb: 80 } }));
+
+  await runAction(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh"));
+
+  expect(getRow()).toHaveTextContent(/80%/);
+});
+
+test("a screen reader can delete a flight without swiping", async () => {
+  await renderAppShell({ reports: [buildReport()] });
+
+  await invokeDeleteAction();
+  await pressControl("Delete flight");
+
+  expect(screen.getByText("No flights yet")).toBeOnTheScreen();
+});
+
+test("cancelling the confirmation keeps the flight", async () => {
+  await renderAppShell({ reports: [buildReport()] });
+
+  await invokeDeleteAction();
+  await pressControl("Cancel");
+
+  expect(getRow()).toBeOnTheScreen();
+});
+
+test("tapping an alert banner opens its flight", async () => {
+  const { api } = await renderAppShell({ reports: [buildReport()] });
+  api.setReport(buildReport({ snapshot: { depGate: "C4" } }));
+  await advanceTime(5 * MS_PER_MINUTE + 15_000);
+
+  await pressControl(/now leaves from gate C4/);
+
+  expect(screen.getByText("On-time probability")).toBeOnTheScreen();
+});
