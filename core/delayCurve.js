@@ -1,5 +1,6 @@
 // A delay curve holds the arrival delay in minutes at the 5th, 10th, ... 95th percentile.
 import { addMinutesToIsoTime } from "./time.js";
+import { convertToTimeZone } from "./timeZone.js";
 
 const PERCENTILE_STEP = 5;
 
@@ -7,13 +8,18 @@ export function getDelayAtPercentile(delayCurve, percentile) {
   return delayCurve[percentile / PERCENTILE_STEP - 1];
 }
 
+/** Returns the scheduled arrival plus `delayMin`, at the destination's offset at that instant. */
+export function getPredictedArrival({ leg, snapshot }, delayMin) {
+  return convertToTimeZone(addMinutesToIsoTime(snapshot.schedArr, delayMin), leg.destTimeZone);
+}
+
 /** Returns the gate arrival interval from P10 to P90 as ISO datetimes, or null without a curve. */
-export function getArrivalWindow({ snapshot, prediction }) {
-  if (!prediction?.delayCurve || snapshot.schedArr === null) return null;
-  const { delayCurve } = prediction;
+export function getArrivalWindow(report) {
+  const delayCurve = report.prediction?.delayCurve;
+  if (!delayCurve || report.snapshot.schedArr === null) return null;
   return {
-    earliest: addMinutesToIsoTime(snapshot.schedArr, getDelayAtPercentile(delayCurve, 10)),
-    latest: addMinutesToIsoTime(snapshot.schedArr, getDelayAtPercentile(delayCurve, 90)),
+    earliest: getPredictedArrival(report, getDelayAtPercentile(delayCurve, 10)),
+    latest: getPredictedArrival(report, getDelayAtPercentile(delayCurve, 90)),
   };
 }
 

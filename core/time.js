@@ -1,4 +1,8 @@
-import { addMinutes, differenceInCalendarDays, differenceInMinutes, parseISO } from "date-fns";
+// Metro does not tree-shake, so the date-fns index would add 200 KB to each bundle.
+import { addMinutes } from "date-fns/addMinutes";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { parseISO } from "date-fns/parseISO";
 
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
