@@ -1,0 +1,119 @@
+import { isLate, LATE_THRESHOLD_MIN } from "@chocks/core/status";
+import { MS_PER_HOUR, MS_PER_MINUTE } from "@chocks/core/time";
+
+import { hasArrived, hasLeftGate } from "../flights/flightProgress.js";
+import { hasFreshLiveReport } from "../flights/flightRecord.js";
+import { getCompassDirection, getElapsedMin, getOperatorCode } from "./flightTraits.js";
+
+const MEASUREMENT_INTERVAL_MS = 15 * MS_PER_MINUTE;
+// The flight feed returns at most 12 hours in one call.
+const BOARD_LOOKBACK_MS = 9 * MS_PER_HOUR;
+const BOARD_LOOKAHEAD_MS = 3 * MS_PER_HOUR;
+const RECENT_MAX_AGE_MIN = 135;
+// Limits the influence of one very late flight on a mean.
+const MAX_COUNTED_MIN = 60;
+
+/** Congestion is measured as of the last quarter hour, so that nearby instants share a result. */
+export function getMeasurementTime(now) {
+  return Math.floor(now / MEASUREMENT_INTERVAL_MS) * MEASUREMENT_INTERVAL_MS;
+}
+
+/** Returns the interval of scheduled times that `measureCongestion` expects on a board. */
+export function getBoardInterval(now) {
+  const measuredAt = getMeasurementTime(now);
+  return { startsAt: measuredAt - BOARD_LOOKBACK_MS, endsAt: measuredAt + BOARD_LOOKAHEAD_MS };
+}
+
+function createTally() {
+  return { flightCount: 0, lateCount: 0, totalMin: 0 };
+}
+
+function addToTally(tally, minutes) {
+  tally.flightCount += 1;
+  tally.lateCount += isLate(minutes) ? 1 : 0;
+  tally.totalMin += Math.min(minutes, MAX_COUNTED_MIN);
+}
+
+function addToKeyedTally(tallies, key, minutes) {
+  addToTally((tallies[key] ??= createTally()), minutes);
+}
+
+/** Returns a gate delay as of `measuredAt`, or null if it is unknown or cannot be late yet. */
+function getDelaySoFarMin(scheduledTime, actualTime, isPending, measuredAt) {
+  if (scheduledTime === null || (actualTime === null && !isPending)) return null;
+  if (getElapsedMin(scheduledTime, measuredAt) < LATE_THRESHOLD_MIN) return null;
+  return getElapsedMin(scheduledTime, Math.min(actualTime ?? measuredAt, measuredAt));
+}
+
+function addDeparture(tallies, flight, isLive, measuredAt) {
+  const { schedDep, actDep, actTakeoff } = flight;
+  const delayMin = getDelaySoFarMin(schedDep, actDep, isLive && !hasLeftGate(flight), measuredAt);
+  if (delayMin === null) return;
+  addToTally(tallies.departureDelay, delayMin);
+  addToKeyedTally(tallies.departureDelayByOperator, getOperatorCode(flight), delayMin);
+  addToKeyedTally(tallies.departureDelayByOrigin, flight.origin.iata, delayMin);
+  if (getElapsedMin(schedDep, measuredAt) <= RECENT_MAX_AGE_MIN) {
+    addToTally(tallies.recentDepartureDelay, delayMin);
+  }
+  const hasTaxiTime = actDep !== null && actTakeoff > actDep && actTakeoff <= measuredAt;
+  if (hasTaxiTime && measuredAt - actTakeoff <= MS_PER_HOUR) {
+    addToTally(tallies.recentTaxiOut, getElapsedMin(actDep, actTakeoff));
+  }
+}
+
+function addArrival(tallies, flight, isLive, measuredAt) {
+  const { schedDep, actDep, schedArr, actArr } = flight;
+  const delayMin = getDelaySoFarMin(schedArr, actArr, isLive && !hasArrived(flight), measuredAt);
+  if (delayMin === null) return;
+  addToTally(tallies.arrivalDelay, delayMin);
+  const isRecent = getElapsedMin(schedArr, measuredAt) <= RECENT_MAX_AGE_MIN;
+  if (isRecent) addToTally(tallies.recentArrivalDelay, delayMin);
+  if (actDep === null || actArr === null || actArr > measuredAt) return;
+  const overrunMin = delayMin - getElapsedMin(schedDep, actDep);
+  addToKeyedTally(tallies.blockOverrunByDirection, getCompassDirection(flight), overrunMin);
+  if (isRecent) addToTally(tallies.recentBlockOverrun, overrunMin);
+}
+
+function tallyFlights(flights, now) {
+  const measuredAt = getMeasurementTime(now);
+  const tallies = {
+    cancelledCount: 0,
+    departureDelay: createTally(),
+    arrivalDelay: createTally(),
+    recentDepartureDelay: createTally(),
+    recentArrivalDelay: createTally(),
+    recentTaxiOut: createTally(),
+    recentBlockOverrun: createTally(),
+    departureDelayByOperator: {},
+    departureDelayByOrigin: {},
+    blockOverrunByDirection: {},
+  };
+  for (const flight of flights) {
+    // History does not record when a cancellation was announced, so later ones are not counted.
+    if (flight.schedDep > measuredAt) continue;
+    if (flight.phase === "cancelled") {
+      tallies.cancelledCount += 1;
+    } else {
+      const isLive = hasFreshLiveReport(flight, now);
+      addDeparture(tallies, flight, isLive, measuredAt);
+      addArrival(tallies, flight, isLive, measuredAt);
+    }
+  }
+  return tallies;
+}
+
+/**
+ * Summarises a board fetched at `now` as tallies of its `departures` and its `arrivals`. The
+ * departure delay of the arrivals reveals traffic held at other airports. Returns null if no
+ * outcome on the board is known.
+ */
+export function measureCongestion(board, now) {
+  const departures = tallyFlights(board.departures, now);
+  const arrivals = tallyFlights(board.arrivals, now);
+  const outcomeCount =
+    departures.departureDelay.flightCount +
+    departures.cancelledCount +
+    arrivals.arrivalDelay.flightCount +
+    arrivals.cancelledCount;
+  return outcomeCount === 0 ? null : { departures, arrivals };
+}

@@ -1,0 +1,61 @@
+import { hasLanded } from "../../flights/flightProgress.js";
+import { createDescription, createUnknownDescription, getCityName } from "./wording.js";
+
+const MIN_FLIGHT_COUNT = 8;
+const NOTABLE_LATE_SHARE = 0.25;
+const NOTABLE_CANCELLED_SHARE = 0.1;
+
+function summarizeAirport(airport, { departures, arrivals }) {
+  const { recentDepartureDelay, departureDelay } = departures;
+  const { recentArrivalDelay, arrivalDelay } = arrivals;
+  const recentCount = recentDepartureDelay.flightCount + recentArrivalDelay.flightCount;
+  const lateCount = recentDepartureDelay.lateCount + recentArrivalDelay.lateCount;
+  const cancelledCount = departures.cancelledCount + arrivals.cancelledCount;
+  const totalCount = cancelledCount + departureDelay.flightCount + arrivalDelay.flightCount;
+  return {
+    city: getCityName(airport),
+    lateShare: recentCount < MIN_FLIGHT_COUNT ? 0 : lateCount / recentCount,
+    cancelledShare: totalCount < MIN_FLIGHT_COUNT ? 0 : cancelledCount / totalCount,
+  };
+}
+
+function findHighest(airports, field) {
+  return airports.toSorted((left, right) => right[field] - left[field])[0];
+}
+
+function formatShare(share) {
+  const tenths = Math.round(10 * share);
+  return tenths === 10 ? "Nearly all" : `About ${tenths} in 10`;
+}
+
+function writeDisruption(airports) {
+  const { city, lateShare } = findHighest(airports, "lateShare");
+  if (lateShare >= NOTABLE_LATE_SHARE) {
+    return `${formatShare(lateShare)} recent flights at ${city} have been late.`;
+  }
+  const mostCancelled = findHighest(airports, "cancelledShare");
+  if (mostCancelled.cancelledShare < NOTABLE_CANCELLED_SHARE) return null;
+  const share = formatShare(mostCancelled.cancelledShare);
+  return `${share} recent flights at ${mostCancelled.city} have been cancelled.`;
+}
+
+export function describeCongestion({ facts, effect }) {
+  if (hasLanded(facts.flight)) return createDescription("Your flight has already landed.");
+  const airports = ["origin", "destination"]
+    .filter((end) => facts[end].congestion !== null)
+    .map((end) => summarizeAirport(facts.flight[end], facts[end].congestion));
+  if (airports.length === 0) return createUnknownDescription("No live airport data yet.");
+
+  const disruption = writeDisruption(airports);
+  const calmAirports = airports.filter((airport) => writeDisruption([airport]) === null);
+  if (disruption !== null && (effect !== "helps" || calmAirports.length === 0)) {
+    return createDescription(disruption);
+  }
+  const cities = calmAirports.map(({ city }) => city).join(" and ");
+  if (effect === "hurts") {
+    return createDescription(`Flights like yours through ${cities} have been losing time today.`);
+  }
+  const verb = calmAirports.length === 1 ? "is" : "are";
+  const manner = effect === "helps" ? "smoothly" : "normally";
+  return createDescription(`${cities} ${verb} running ${manner}.`);
+}

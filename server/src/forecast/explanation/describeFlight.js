@@ -1,0 +1,85 @@
+import { formatDuration } from "@chocks/core/duration";
+import { isLate } from "@chocks/core/status";
+import { getMinutesBetween } from "@chocks/core/time";
+
+import { findFlightAircraftType } from "../../aircraft/aircraftTypes.js";
+import { hasLanded, hasLeftGate } from "../../flights/flightProgress.js";
+import { formatSentence } from "../../summary/sentences.js";
+import {
+  createDescription,
+  createUnknownDescription,
+  formatPunctuality,
+  getCityName,
+} from "./wording.js";
+
+const DAY_PARTS = [
+  { endHour: 8, name: "early morning" },
+  { endHour: 12, name: "morning" },
+  { endHour: 17, name: "afternoon" },
+  { endHour: 22, name: "evening" },
+  { endHour: Infinity, name: "night" },
+];
+const RECORD_BY_EFFECT = {
+  helps: "are on time more often than most",
+  neutral: "are about as punctual as most",
+  hurts: "run late more often than most",
+};
+const monthFormat = new Intl.DateTimeFormat("en", { month: "long", timeZone: "UTC" });
+
+export function describeTimeOfDay({ facts, inputs, effect }) {
+  const { departureHour, seasonLogit } = inputs.schedule;
+  const dayPart = DAY_PARTS.find(({ endHour }) => departureHour < endHour).name;
+  const season =
+    seasonLogit === 0 ? "" : ` in ${monthFormat.format(new Date(facts.flight.serviceDate))}`;
+  return createDescription(
+    formatSentence(`${dayPart} flights like this one${season} ${RECORD_BY_EFFECT[effect]}`),
+  );
+}
+
+export function describeAircraftFactor({ facts, inputs, effect }) {
+  if (inputs.aircraft === null) return createUnknownDescription("The type isn't known yet.");
+  const { typeName } = findFlightAircraftType(facts);
+  const { ageYears } = inputs.aircraft;
+  const age = ageYears > 1 ? `, ${ageYears} years old` : "";
+  return createDescription(
+    `${typeName}${age}.`,
+    `Flights on aircraft like your ${typeName} ${RECORD_BY_EFFECT[effect]}.`,
+  );
+}
+
+function writeGateProgress({ schedDep, estDep, schedArr, estArr, phase }, { leadMin }) {
+  const departureDelayMin = getMinutesBetween(schedDep, estDep);
+  const arrivalDelayMin = getMinutesBetween(schedArr, estArr);
+  const overdueMin = Math.floor(-leadMin);
+  if (overdueMin > Math.max(departureDelayMin, 0)) {
+    return `Your flight is still at the gate, ${formatDuration(overdueMin)} after it was due to leave.`;
+  }
+  if (arrivalDelayMin > Math.max(2 * departureDelayMin, 0)) {
+    return `The airline expects to arrive ${formatDuration(arrivalDelayMin)} late.`;
+  }
+  if (departureDelayMin > 0) {
+    return `The airline has moved your departure back ${formatDuration(departureDelayMin)}.`;
+  }
+  return phase === "delayed"
+    ? "The airline has posted a delay, with no new time yet."
+    : "Your flight has not left the gate yet.";
+}
+
+/** Returns a sentence on the flight's own progress, which is not one of the eight factors. */
+export function writeProgress({ facts: { flight }, inputs, projection }) {
+  if (!hasLeftGate(flight)) return writeGateProgress(flight, inputs.progress);
+  if (hasLanded(flight)) {
+    return `Your flight has landed in ${getCityName(flight.destination)} and is heading for the gate.`;
+  }
+  const departureDelayMin = getMinutesBetween(flight.schedDep, flight.actDep);
+  const arrivalDelayMin = getMinutesBetween(flight.schedArr, projection.predictedArr);
+  const departure =
+    departureDelayMin === null
+      ? "has left"
+      : `left the gate ${formatPunctuality(departureDelayMin)}`;
+  const hasLostTime =
+    arrivalDelayMin !== null && isLate(arrivalDelayMin - (departureDelayMin ?? 0));
+  return hasLostTime
+    ? `Your flight ${departure} and is now running ${formatPunctuality(arrivalDelayMin)}.`
+    : `Your flight ${departure}.`;
+}

@@ -1,0 +1,140 @@
+// The model classifies whether the arrival delay reaches a threshold. Training and serving both
+// encode its features here.
+import { TYPICAL_OVERRUN_MIN } from "./inputs/usualTimes.js";
+
+// Monotone constraints: the direction in which a larger value may move the odds of a delay.
+const RAISES = 1;
+const LOWERS = -1;
+const UNCONSTRAINED = 0;
+
+const MAX_LEAD_MIN = 300;
+const MAX_TURN_MIN = 300;
+
+function getReadyDelayMin({ rotation }) {
+  return rotation && rotation.usualTurnMin - Math.min(rotation.predictedTurnMin, MAX_TURN_MIN);
+}
+
+/** Returns the arrival delay if the flight left as soon as its aircraft was ready, or null. */
+function getRotationDelayMin(inputs) {
+  const overrunMin = inputs.progress.overrunMin ?? TYPICAL_OVERRUN_MIN;
+  return inputs.rotation && getReadyDelayMin(inputs) + overrunMin;
+}
+
+/** Returns the arrival delay if everything still to come takes its usual time. */
+export function getProjectedDelayMin(inputs) {
+  const rotationDelayMin = getRotationDelayMin(inputs) ?? -Infinity;
+  return Math.round(Math.max(inputs.progress.projectedDelayMin, rotationDelayMin));
+}
+
+function defineGroup(prefix, getGroup, constraintsByField) {
+  return Object.entries(constraintsByField).map(([field, constraint]) => [
+    `${prefix}.${field}`,
+    constraint,
+    (inputs) => getGroup(inputs)?.[field],
+  ]);
+}
+
+const WEATHER_CONSTRAINTS = {
+  impactLevel: RAISES,
+  peakWindKt: RAISES,
+  visibilityM: LOWERS,
+  ceilingFt: LOWERS,
+  precipLevel: RAISES,
+  icingLevel: RAISES,
+  thunderstormLevel: RAISES,
+};
+
+const BOARD_CONSTRAINTS = {
+  departureDelayMin: RAISES,
+  upstreamDelayMin: RAISES,
+  arrivalDelayMin: RAISES,
+  arrivalOverrunMin: RAISES,
+  lateShare: RAISES,
+  cancelledShare: RAISES,
+  operatorDelayMin: RAISES,
+};
+
+// The trees see the threshold minus each of these values.
+const MARGIN_DEFINITIONS = [
+  ["threshold", UNCONSTRAINED, () => 0],
+  ["projectedMargin", LOWERS, getProjectedDelayMin],
+  ["rotationMargin", LOWERS, getRotationDelayMin],
+  ["progressMargin", LOWERS, ({ progress }) => progress.projectedDelayMin],
+];
+
+const DEFINITIONS = [
+  ...MARGIN_DEFINITIONS,
+  [
+    "leadMin",
+    UNCONSTRAINED,
+    ({ progress: { leadMin } }) => leadMin && Math.min(leadMin, MAX_LEAD_MIN),
+  ],
+  ["readyDelayMin", RAISES, getReadyDelayMin],
+  ...defineGroup("progress", (inputs) => inputs.progress, {
+    stage: UNCONSTRAINED,
+    overrunMin: UNCONSTRAINED,
+  }),
+  ...defineGroup("schedule", (inputs) => inputs.schedule, {
+    departureHour: UNCONSTRAINED,
+    arrivalHour: UNCONSTRAINED,
+    dayOfWeek: UNCONSTRAINED,
+    blockMin: UNCONSTRAINED,
+    originLateness: RAISES,
+    destinationLateness: RAISES,
+    excessLateShare: RAISES,
+    gateDelayMin: RAISES,
+    routeOverrunMin: RAISES,
+  }),
+  ...defineGroup("rotation", (inputs) => inputs.rotation, {
+    legCount: UNCONSTRAINED,
+    plannedTurnMin: UNCONSTRAINED,
+    predictedTurnMin: LOWERS,
+    usualTurnMin: UNCONSTRAINED,
+    inboundDelayMin: RAISES,
+    inboundGateDelayMin: RAISES,
+    remainingEventCount: RAISES,
+    overdueMin: RAISES,
+  }),
+  ...defineGroup("congestion", (inputs) => inputs.congestion, {
+    measurementHour: UNCONSTRAINED,
+    networkLateShare: RAISES,
+    operatorDelayMin: RAISES,
+    inboundOriginDelayMin: RAISES,
+    directionOverrunMin: RAISES,
+    taxiOutExcessMin: RAISES,
+  }),
+  ...defineGroup("origin", (inputs) => inputs.congestion?.origin, BOARD_CONSTRAINTS),
+  ...defineGroup("destination", (inputs) => inputs.congestion?.destination, BOARD_CONSTRAINTS),
+  ...defineGroup("originWeather", (inputs) => inputs.originWeather, WEATHER_CONSTRAINTS),
+  ...defineGroup("destinationWeather", (inputs) => inputs.destinationWeather, WEATHER_CONSTRAINTS),
+  ...defineGroup("aircraft", (inputs) => inputs.aircraft, {
+    sizeLevel: UNCONSTRAINED,
+    ageYears: RAISES,
+  }),
+];
+
+export const FEATURES = DEFINITIONS.map(([name, constraint, getValue]) => ({
+  name,
+  constraint,
+  getValue,
+}));
+export const MARGIN_FEATURE_COUNT = MARGIN_DEFINITIONS.length;
+
+/** Returns one value per feature, NaN if unknown. A margin's entry is its whole-minute reference. */
+export function encodeFeatures(inputs) {
+  const values = new Float32Array(FEATURES.length);
+  FEATURES.forEach(({ getValue }, index) => {
+    const value = getValue(inputs) ?? NaN;
+    values[index] = index < MARGIN_FEATURE_COUNT ? Math.round(value) : value;
+  });
+  return values;
+}
+
+/** Returns the row that the trees see for `thresholdMin`. */
+export function applyThreshold(values, thresholdMin) {
+  const row = values.slice();
+  for (let index = 0; index < MARGIN_FEATURE_COUNT; index += 1) {
+    row[index] = thresholdMin - values[index];
+  }
+  return row;
+}

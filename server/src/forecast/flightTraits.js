@@ -1,0 +1,31 @@
+import { MS_PER_MINUTE } from "@chocks/core/time";
+
+/** Unlike `getMinutesBetween` in core, this allocates no Date: training calls it in inner loops. */
+export function getElapsedMin(startMs, endMs) {
+  return (endMs - startMs) / MS_PER_MINUTE;
+}
+
+/** History is recorded by operating airline. The ticket's airline is the fallback. */
+export function getOperatorCode(flight) {
+  return flight.operatorCode ?? flight.carrierCode;
+}
+
+/** Returns the longitude difference in degrees, the short way around. East is positive. */
+export function getEastwardDeg({ origin, destination }) {
+  const differenceDeg = destination.longitude - origin.longitude;
+  return differenceDeg - 360 * Math.round(differenceDeg / 360);
+}
+
+export function getCompassDirection(flight) {
+  const eastwardDeg = getEastwardDeg(flight);
+  const northwardDeg = flight.destination.latitude - flight.origin.latitude;
+  if (Math.abs(eastwardDeg) > Math.abs(northwardDeg)) return eastwardDeg > 0 ? "east" : "west";
+  return northwardDeg > 0 ? "north" : "south";
+}
+
+/** Returns `leg` as it stands in the timetable, with no live data. */
+export function convertToTimetableEntry(leg) {
+  const departure = { estDep: null, actDep: null, actTakeoff: null };
+  const arrival = { actLanding: null, estArr: null, actArr: null };
+  return { ...leg, ...departure, ...arrival, phase: "scheduled", liveUpdatedAt: null };
+}

@@ -1,0 +1,93 @@
+import { getMeasurementTime } from "../congestion.js";
+import { getCompassDirection } from "../flightTraits.js";
+import { getOperatingHour } from "./scheduleInputs.js";
+import { TYPICAL_OVERRUN_MIN } from "./usualTimes.js";
+
+// Each mean includes this many typical flights, so that a nearly empty board indicates little.
+const PRIOR_FLIGHT_COUNT = 6;
+const TYPICAL_DEPARTURE_DELAY_MIN = 6;
+const TYPICAL_ARRIVAL_DELAY_MIN = 0;
+const TYPICAL_LATE_SHARE = 0.18;
+
+/** Returns the per-flight mean of `field` over `tallies`, some of which may be undefined. */
+function averageTallies(tallies, field, typicalValue) {
+  let total = typicalValue * PRIOR_FLIGHT_COUNT;
+  let flightCount = PRIOR_FLIGHT_COUNT;
+  for (const tally of tallies) {
+    total += tally?.[field] ?? 0;
+    flightCount += tally?.flightCount ?? 0;
+  }
+  return total / flightCount;
+}
+
+function averageDepartureDelay(...tallies) {
+  return averageTallies(tallies, "totalMin", TYPICAL_DEPARTURE_DELAY_MIN);
+}
+
+function averageOverrun(...tallies) {
+  return averageTallies(tallies, "totalMin", TYPICAL_OVERRUN_MIN);
+}
+
+function averageLateShare(...tallies) {
+  return averageTallies(tallies, "lateCount", TYPICAL_LATE_SHARE);
+}
+
+function readAirportCongestion(congestion, operatorCode) {
+  if (congestion === null) return null;
+  const { departures, arrivals } = congestion;
+  const cancelledCount = departures.cancelledCount + arrivals.cancelledCount;
+  const operatedCount = departures.departureDelay.flightCount + arrivals.arrivalDelay.flightCount;
+  return {
+    departureDelayMin: averageDepartureDelay(departures.recentDepartureDelay),
+    upstreamDelayMin: averageDepartureDelay(arrivals.recentDepartureDelay),
+    arrivalDelayMin: averageTallies(
+      [arrivals.recentArrivalDelay],
+      "totalMin",
+      TYPICAL_ARRIVAL_DELAY_MIN,
+    ),
+    arrivalOverrunMin: averageOverrun(arrivals.recentBlockOverrun),
+    lateShare: averageLateShare(departures.departureDelay, arrivals.arrivalDelay),
+    cancelledShare: cancelledCount / (cancelledCount + operatedCount + PRIOR_FLIGHT_COUNT),
+    operatorDelayMin: averageDepartureDelay(
+      departures.departureDelayByOperator[operatorCode],
+      arrivals.departureDelayByOperator[operatorCode],
+    ),
+  };
+}
+
+function getTaxiOutExcessMin(congestion, usualTaxiOutMin) {
+  const tally = congestion?.departures.recentTaxiOut;
+  if (!tally?.flightCount || usualTaxiOutMin === null) return 0;
+  return averageTallies([tally], "totalMin", usualTaxiOutMin) - usualTaxiOutMin;
+}
+
+/** Returns how both airports and the airline are running today, or null without either board. */
+export function readCongestionInputs(facts, keys, statistics) {
+  const { flight, origin, destination, previousLegs, now } = facts;
+  const boardSides = [origin.congestion, destination.congestion]
+    .filter((congestion) => congestion !== null)
+    .flatMap(({ departures, arrivals }) => [departures, arrivals]);
+  if (boardSides.length === 0) return null;
+
+  const direction = getCompassDirection(flight);
+  return {
+    measurementHour: getOperatingHour(getMeasurementTime(now), flight.origin),
+    origin: readAirportCongestion(origin.congestion, keys.carrier),
+    destination: readAirportCongestion(destination.congestion, keys.carrier),
+    networkLateShare: averageLateShare(...boardSides.map((side) => side.arrivalDelay)),
+    operatorDelayMin: averageDepartureDelay(
+      ...boardSides.map((side) => side.departureDelayByOperator[keys.carrier]),
+    ),
+    inboundOriginDelayMin: averageDepartureDelay(
+      ...boardSides.map((side) => side.departureDelayByOrigin[previousLegs[0]?.origin.iata]),
+    ),
+    directionOverrunMin: averageOverrun(
+      origin.congestion?.departures.blockOverrunByDirection[direction],
+      destination.congestion?.arrivals.blockOverrunByDirection[direction],
+    ),
+    taxiOutExcessMin: getTaxiOutExcessMin(
+      origin.congestion,
+      statistics.estimate("taxiOutMin", keys),
+    ),
+  };
+}

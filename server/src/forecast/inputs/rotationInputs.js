@@ -1,0 +1,80 @@
+import { MS_PER_MINUTE } from "@chocks/core/time";
+
+import { hasArrived, hasLeftGate } from "../../flights/flightProgress.js";
+import { hasFreshLiveReport } from "../../flights/flightRecord.js";
+import { getMinTurnMin } from "../../operations/minimumTurn.js";
+import { getElapsedMin } from "../flightTraits.js";
+import { getFlightKeys } from "../statistics/definitions.js";
+import { projectUsualArrival } from "./usualTimes.js";
+
+const MAX_PREVIOUS_LEG_COUNT = 5;
+// The mean of a hurried turn minus the minimum turn, for a carrier that is not in the history.
+const TYPICAL_TURN_EXCESS_MIN = 12;
+const NO_PENDING_DEPARTURE_MIN = -720;
+
+function estimateTurnMin(keys, minTurnMin, statistics) {
+  return minTurnMin + (statistics.estimate("turnExcessMin", keys) ?? TYPICAL_TURN_EXCESS_MIN);
+}
+
+/** Returns the gate arrival of `legs[0]` after the legs that precede it, or null if unknown. */
+function projectChainArrival(legs, context) {
+  const [leg, ...earlierLegs] = legs;
+  if (leg === undefined) return null;
+  if (leg.actArr !== null) return leg.actArr;
+
+  const { now, minTurnMin, statistics } = context;
+  const keys = getFlightKeys(leg);
+  const previousArrival = hasLeftGate(leg) ? null : projectChainArrival(earlierLegs, context);
+  const aircraftReadyAt =
+    previousArrival === null
+      ? -Infinity
+      : previousArrival + estimateTurnMin(keys, minTurnMin, statistics) * MS_PER_MINUTE;
+  return projectUsualArrival(leg, { keys, aircraftReadyAt, now, statistics });
+}
+
+/** Returns the legs, latest first, that follow the last one known to have left. */
+function listPendingLegs(legs) {
+  const departedIndex = legs.findIndex(hasLeftGate);
+  return departedIndex === -1 ? legs : legs.slice(0, departedIndex);
+}
+
+/** Counts the inbound's arrival and take-off, and each pending departure, that are still to come. */
+function countRemainingEvents(inbound, pendingLegs) {
+  if (hasArrived(inbound)) return 0;
+  return inbound.actTakeoff === null ? 2 + pendingLegs.length : 1;
+}
+
+/** Returns how long the aircraft's next departure is overdue, or null if the feed is silent on it. */
+function getOverdueMin(nextLeg, now) {
+  if (nextLeg === undefined) return NO_PENDING_DEPARTURE_MIN;
+  if (now < nextLeg.schedDep) {
+    return Math.max(getElapsedMin(nextLeg.schedDep, now), NO_PENDING_DEPARTURE_MIN);
+  }
+  if (!hasFreshLiveReport(nextLeg, now)) return null;
+  return Math.max(getElapsedMin(nextLeg.schedDep, nextLeg.liveUpdatedAt), 0);
+}
+
+/** Returns the inbound and turn inputs, or null without an inbound or once the flight has left. */
+export function readRotationInputs(facts, keys, statistics) {
+  const { flight, now } = facts;
+  const legs = facts.previousLegs.slice(0, MAX_PREVIOUS_LEG_COUNT);
+  if (legs.length === 0 || hasLeftGate(flight)) return null;
+  const minTurnMin = getMinTurnMin(facts);
+  const inboundArrival = projectChainArrival(legs, { now, minTurnMin, statistics });
+  if (inboundArrival === null) return null;
+
+  const [inbound] = legs;
+  const scheduledArrival = inbound.schedArr ?? inboundArrival;
+  const pendingLegs = listPendingLegs(legs);
+  const overdueMin = getOverdueMin(pendingLegs.at(-1), now);
+  return {
+    legCount: legs.length,
+    plannedTurnMin: getElapsedMin(scheduledArrival, flight.schedDep),
+    predictedTurnMin: getElapsedMin(inboundArrival, flight.schedDep),
+    usualTurnMin: estimateTurnMin(keys, minTurnMin, statistics),
+    inboundDelayMin: getElapsedMin(scheduledArrival, inboundArrival),
+    inboundGateDelayMin: statistics.estimate("gateDelayMin", getFlightKeys(inbound)),
+    remainingEventCount: overdueMin === null ? null : countRemainingEvents(inbound, pendingLegs),
+    overdueMin,
+  };
+}

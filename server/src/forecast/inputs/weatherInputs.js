@@ -1,0 +1,30 @@
+import { MS_PER_HOUR } from "@chocks/core/time";
+
+import { ICING_LEVELS, PRECIP_LEVELS } from "../../weather/classifyConditions.js";
+import { rateConditions } from "../../weather/rateConditions.js";
+
+const OBSERVATION_MAX_AGE_MS = 2 * MS_PER_HOUR;
+// Forecasts and reports outside the US do not distinguish values above these.
+const UNRESTRICTED_VISIBILITY_M = 9600;
+const UNRESTRICTED_CEILING_FT = 5000;
+
+/** Returns the Conditions for the flight's own time, else a current observation, else null. */
+export function selectModelConditions({ weather, observation }, now) {
+  const isCurrent = observation !== null && now - observation.observedAt <= OBSERVATION_MAX_AGE_MS;
+  return weather ?? (isCurrent ? observation : null);
+}
+
+export function readWeatherInputs(airportFacts, now) {
+  const conditions = selectModelConditions(airportFacts, now);
+  if (conditions === null) return null;
+  const { classification, impactLevel } = rateConditions(conditions, airportFacts.runwayHeadings);
+  return {
+    impactLevel,
+    peakWindKt: Math.max(conditions.windKt ?? 0, conditions.gustKt ?? 0),
+    visibilityM: Math.min(conditions.visibilityM ?? Infinity, UNRESTRICTED_VISIBILITY_M),
+    ceilingFt: Math.min(conditions.ceilingFt ?? Infinity, UNRESTRICTED_CEILING_FT),
+    precipLevel: PRECIP_LEVELS.indexOf(classification.precip),
+    icingLevel: ICING_LEVELS.indexOf(classification.icingRisk ?? "none"),
+    thunderstormLevel: Number(classification.hasThunderstorm),
+  };
+}

@@ -1,0 +1,41 @@
+import { predictLearnedDistribution } from "./distribution/learnedDistribution.js";
+import {
+  applyAdvisoryRules,
+  applyDiversionRule,
+  applyElapsedTimeRule,
+  applyPostedRules,
+} from "./distribution/rules.js";
+import { readInputs } from "./inputs/readInputs.js";
+import { TYPICAL_OVERRUN_MIN } from "./inputs/usualTimes.js";
+import { convertToProbability } from "./math.js";
+
+// 100 would claim a certainty that only the arrival itself gives.
+const MAX_ON_TIME_PERCENT = 99;
+
+function selectWorst(left, right) {
+  return {
+    lateLogit: Math.max(left.lateLogit, right.lateLogit),
+    delayCurve: left.delayCurve.map((delayMin, index) =>
+      Math.max(delayMin, right.delayCurve[index]),
+    ),
+  };
+}
+
+/**
+ * Returns the numbers of a forecast, `{ onTimeProb, delayCurve }`, together with the `inputs`, the
+ * `learned` distribution and the `rules` distributions that produced them.
+ */
+export function predictDelay(facts, model) {
+  const inputs = readInputs(facts, model.statistics);
+  const learned = predictLearnedDistribution(inputs, model.ensemble);
+  const overrunMin = inputs.progress.overrunMin ?? TYPICAL_OVERRUN_MIN;
+  const rules = {
+    progress: [...applyPostedRules(facts, overrunMin), ...applyElapsedTimeRule(facts)],
+    advisory: applyAdvisoryRules(facts, overrunMin),
+    inbound: applyDiversionRule(facts, overrunMin),
+  };
+  const { lateLogit, delayCurve } = Object.values(rules).flat().reduce(selectWorst, learned);
+  const onTimePercent = Math.round(100 * convertToProbability(-lateLogit));
+  const onTimeProb = Math.min(onTimePercent, MAX_ON_TIME_PERCENT);
+  return { onTimeProb, delayCurve, inputs, learned, rules };
+}

@@ -1,0 +1,83 @@
+// A statistic is a usual value, such as a route's block time. It is a sum of terms, each a table
+// indexed by one of the keys below. A term's number is its prior count: the number of flights
+// at which its mean gets half weight. A prior count of 0 marks a term without which the sum is unknown.
+import { getLocalMinuteOfDay } from "../../reference/localTime.js";
+import { getOperatorCode } from "../flightTraits.js";
+
+const TIME_BAND_MIN = 180;
+
+/** Fitted on the monthly table. */
+export const MONTHLY_STATISTICS = {
+  nationalLateShare: { month: 0 },
+  relativeLateShare: {
+    carrier: 500,
+    destination: 500,
+    carrierMonth: 2000,
+    destinationMonth: 1000,
+    carrierDestination: 500,
+  },
+};
+
+/** Fitted on flight history. */
+export const FLIGHT_STATISTICS = {
+  blockMin: {
+    route: 0,
+    carrierOrigin: 30,
+    carrierDestination: 30,
+    originTime: 60,
+    destinationTime: 60,
+  },
+  blockOverrunMin: { carrier: 30, route: 60, carrierRoute: 60 },
+  taxiOutMin: { origin: 0, carrierOrigin: 30, originTime: 30 },
+  turnExcessMin: { carrier: 0, origin: 30, carrierOrigin: 30, carrierRoute: 30 },
+  gateDelayMin: {
+    carrier: 50,
+    origin: 150,
+    carrierTime: 150,
+    carrierOrigin: 150,
+    carrierRoute: 150,
+  },
+  excessLateShare: {
+    carrierTime: 200,
+    originTime: 300,
+    destinationTime: 300,
+    carrierRoute: 200,
+    carrierOriginTime: 200,
+  },
+};
+
+function getTimeBand(time, { timeZone }) {
+  return time === null ? null : Math.floor(getLocalMinuteOfDay(time, timeZone) / TIME_BAND_MIN);
+}
+
+export function getMonthlyKeys({ year, month, carrierCode, airportIata }) {
+  return {
+    year,
+    month: String(month),
+    carrier: carrierCode,
+    destination: airportIata,
+    carrierMonth: `${carrierCode} ${month}`,
+    destinationMonth: `${airportIata} ${month}`,
+    carrierDestination: `${carrierCode} ${airportIata}`,
+  };
+}
+
+export function getFlightKeys(flight) {
+  const carrier = getOperatorCode(flight);
+  const origin = flight.origin.iata;
+  const destination = flight.destination.iata;
+  const departureBand = getTimeBand(flight.schedDep, flight.origin);
+  return {
+    year: Number(flight.serviceDate.slice(0, 4)),
+    carrier,
+    origin,
+    route: `${origin} ${destination}`,
+    carrierOrigin: `${carrier} ${origin}`,
+    carrierDestination: `${carrier} ${destination}`,
+    carrierRoute: `${carrier} ${origin} ${destination}`,
+    carrierTime: `${carrier} ${departureBand}`,
+    originTime: `${origin} ${departureBand}`,
+    destinationTime: `${destination} ${getTimeBand(flight.schedArr, flight.destination)}`,
+    carrierOriginTime: `${carrier} ${origin} ${departureBand}`,
+  };
+}

@@ -1,0 +1,33 @@
+// The baseline that statistics sites show: the late share by carrier, origin and time of day.
+import { isLate } from "@chocks/core/status";
+import { getFlightKeys } from "@chocks/server/forecast/statistics/definitions";
+
+import { getArrivalDelayMin } from "../history/outcomes.js";
+
+// Each group's share is shrunk toward that of the wider group by this many flights.
+const PRIOR_FLIGHT_COUNT = 50;
+
+function listGroupKeys(flight) {
+  const { carrierTime, carrierOriginTime } = getFlightKeys(flight);
+  return ["all", carrierTime, carrierOriginTime];
+}
+
+/** Returns `[flightCount, lateCount]` by group key. */
+export function fitHistoryBaseline(flights) {
+  const countsByKey = {};
+  for (const flight of flights) {
+    for (const key of listGroupKeys(flight)) {
+      const counts = (countsByKey[key] ??= [0, 0]);
+      counts[0] += 1;
+      counts[1] += Number(isLate(getArrivalDelayMin(flight)));
+    }
+  }
+  return countsByKey;
+}
+
+export function predictHistoryLateShare(countsByKey, flight) {
+  return listGroupKeys(flight).reduce((priorShare, key) => {
+    const [flightCount, lateCount] = countsByKey[key] ?? [0, 0];
+    return (lateCount + PRIOR_FLIGHT_COUNT * priorShare) / (flightCount + PRIOR_FLIGHT_COUNT);
+  }, 0.5);
+}

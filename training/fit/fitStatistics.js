@@ -1,0 +1,121 @@
+import { isLate } from "@chocks/core/status";
+import { getElapsedMin } from "@chocks/server/forecast/flightTraits";
+import { TYPICAL_OVERRUN_MIN } from "@chocks/server/forecast/inputs/usualTimes";
+import { clamp } from "@chocks/server/forecast/math";
+import {
+  FLIGHT_STATISTICS,
+  getFlightKeys,
+  getMonthlyKeys,
+  MONTHLY_STATISTICS,
+} from "@chocks/server/forecast/statistics/definitions";
+import { getSeasonalWindMin } from "@chocks/server/forecast/statistics/seasonalWind";
+import { getMinTurnMin } from "@chocks/server/operations/minimumTurn";
+import { group, mean, rollup, sum } from "d3-array";
+
+import { forEachTurn, getArrivalDelayMin, getDepartureDelayMin } from "../history/outcomes.js";
+import { createTables, fitStatisticYear } from "./fitStatistic.js";
+
+// Traffic was far below normal from March 2020 to May 2021.
+const PANDEMIC_MONTHS = { first: 2020 * 12 + 3, last: 2021 * 12 + 5 };
+// A turn is hurried when it starts with at most this slack, and relaxed from the second value.
+const HURRIED_TURN_MAX_SLACK_MIN = 0;
+const RELAXED_TURN_MIN_SLACK_MIN = 20;
+
+function getOverrunMin(flight) {
+  return clamp(getArrivalDelayMin(flight) - getDepartureDelayMin(flight), -60, 25);
+}
+
+// Each returns a flight's value for one statistic, or null. The limits reduce the effect of outliers.
+const VALUE_GETTERS = {
+  blockMin: (flight) =>
+    getElapsedMin(flight.schedDep, flight.schedArr) +
+    getOverrunMin(flight) -
+    getSeasonalWindMin(flight),
+  blockOverrunMin: (flight) => getOverrunMin(flight) - TYPICAL_OVERRUN_MIN,
+  taxiOutMin: ({ actDep, actTakeoff }) =>
+    actTakeoff === null ? null : Math.min(getElapsedMin(actDep, actTakeoff), 50),
+  turnExcessMin: (_flight, { turn }) =>
+    turn?.slackMin <= HURRIED_TURN_MAX_SLACK_MIN ? clamp(turn.excessMin, -30, 40) : null,
+  gateDelayMin: (flight, { turn }) =>
+    turn?.slackMin >= RELAXED_TURN_MIN_SLACK_MIN
+      ? clamp(getDepartureDelayMin(flight), -10, 30)
+      : null,
+  excessLateShare: (flight, { dailyLateShare }) =>
+    Number(isLate(getArrivalDelayMin(flight))) - dailyLateShare,
+};
+
+function measureTurns(flights, aircraftByRegistration) {
+  const turnsByFlight = new Map();
+  forEachTurn(flights, (flight, inbound) => {
+    const aircraft = aircraftByRegistration.get(flight.registration) ?? null;
+    const minTurnMin = getMinTurnMin({ flight, aircraft });
+    if (flight.actDep <= inbound.actArr) return;
+    turnsByFlight.set(flight, {
+      slackMin: getElapsedMin(inbound.actArr, flight.schedDep) - minTurnMin,
+      excessMin: getElapsedMin(inbound.actArr, flight.actDep) - minTurnMin,
+    });
+  });
+  return turnsByFlight;
+}
+
+function fitFlightYear(flights, aircraftByRegistration, tables) {
+  const turnsByFlight = measureTurns(flights, aircraftByRegistration);
+  const lateShareByDate = rollup(
+    flights,
+    (dailyFlights) => mean(dailyFlights, (flight) => isLate(getArrivalDelayMin(flight))),
+    (flight) => flight.serviceDate,
+  );
+  const contexts = flights.map((flight) => ({
+    keys: getFlightKeys(flight),
+    turn: turnsByFlight.get(flight),
+    dailyLateShare: lateShareByDate.get(flight.serviceDate),
+  }));
+  for (const [name, getValue] of Object.entries(VALUE_GETTERS)) {
+    const samples = contexts
+      .map((context, index) => ({ keys: context.keys, value: getValue(flights[index], context) }))
+      .filter(({ value }) => value !== null);
+    fitStatisticYear(samples, FLIGHT_STATISTICS[name], tables[name]);
+  }
+}
+
+function fitMonthlyYear(rows, tables) {
+  const lateShareByMonth = rollup(
+    rows,
+    (monthRows) =>
+      sum(monthRows, (row) => row.lateCount) / sum(monthRows, (row) => row.arrivedCount),
+    (row) => row.month,
+  );
+  const valueGetters = {
+    nationalLateShare: (row) => lateShareByMonth.get(row.month),
+    relativeLateShare: (row) =>
+      row.lateCount / row.arrivedCount / lateShareByMonth.get(row.month) - 1,
+  };
+  const usableRows = rows.filter((row) => lateShareByMonth.get(row.month) > 0);
+  for (const [name, getValue] of Object.entries(valueGetters)) {
+    const samples = usableRows.map((row) => ({
+      keys: getMonthlyKeys(row),
+      value: getValue(row),
+      weight: row.arrivedCount,
+    }));
+    fitStatisticYear(samples, MONTHLY_STATISTICS[name], tables[name]);
+  }
+}
+
+function isRepresentative({ year, month, arrivedCount }) {
+  const monthNumber = year * 12 + month;
+  const isPandemic = monthNumber >= PANDEMIC_MONTHS.first && monthNumber <= PANDEMIC_MONTHS.last;
+  return arrivedCount > 0 && !isPandemic;
+}
+
+/** Returns the tables for `createStatistics`. `flights` all arrived, and are in schedule order. */
+export function fitStatistics({ flights, aircraft, monthlyRows }) {
+  const tables = createTables({ ...MONTHLY_STATISTICS, ...FLIGHT_STATISTICS });
+  const aircraftByRegistration = new Map(aircraft.map((record) => [record.registration, record]));
+  for (const yearFlights of group(flights, (flight) => flight.serviceDate.slice(0, 4)).values()) {
+    fitFlightYear(yearFlights, aircraftByRegistration, tables);
+  }
+  for (const yearRows of group(monthlyRows.filter(isRepresentative), (row) => row.year).values()) {
+    fitMonthlyYear(yearRows, tables);
+  }
+  return tables;
+}

@@ -1,0 +1,60 @@
+import { addDaysToDate } from "@chocks/core/serviceDate";
+import { assembleFacts } from "@chocks/server/flights/assembleFacts";
+import { getRelevantInputs } from "@chocks/server/flights/relevantInputs";
+import { getBoardInterval, measureCongestion } from "@chocks/server/forecast/congestion";
+import { LRUCache } from "lru-cache";
+
+import { indexHistory } from "./indexHistory.js";
+import { viewFlight } from "./viewFlight.js";
+
+// About a day of quarter hours at every US airport. Callers visit flights in time order.
+const CONGESTION_CACHE_SIZE = 40_000;
+
+function createCongestionLookup(index) {
+  const cache = new LRUCache({
+    max: CONGESTION_CACHE_SIZE,
+    memoMethod(_key, _staleValue, { context: { airport, now } }) {
+      const board = index.getBoard({ airport, ...getBoardInterval(now) }, now);
+      return { congestion: measureCongestion(board, now) };
+    },
+  });
+  return (airport, now) => {
+    const { endsAt } = getBoardInterval(now);
+    return cache.memo(`${airport.iata}${endsAt}`, { context: { airport, now: endsAt } }).congestion;
+  };
+}
+
+/** Returns `{ flights, getFacts(flight, now) }`: the facts that the server would have assembled. */
+export function createReplay(history) {
+  const index = indexHistory(history);
+  const getCongestion = createCongestionLookup(index);
+
+  function findRotationFlights({ registration, serviceDate }, now) {
+    return [addDaysToDate(serviceDate, -1), serviceDate].flatMap((date) =>
+      index.findFlightsByRegistration({ registration, serviceDate: date }, now),
+    );
+  }
+
+  function getFacts(finalFlight, now) {
+    const flight = viewFlight(finalFlight, now);
+    const relevant = getRelevantInputs(flight, now);
+    const getAirportInputs = (airport, isCongestionRelevant) => ({
+      observation: relevant.observation ? index.findObservation({ airport }, now) : null,
+      congestion: isCongestionRelevant ? getCongestion(airport, now) : null,
+      terminalForecast: null,
+      runwayHeadings: null,
+    });
+    return assembleFacts({
+      now,
+      flight,
+      rotationFlights: relevant.rotation ? findRotationFlights(flight, now) : null,
+      aircraft: relevant.aircraft ? index.findAircraft(flight) : null,
+      position: null,
+      advisories: null,
+      origin: getAirportInputs(flight.origin, relevant.originCongestion),
+      destination: getAirportInputs(flight.destination, relevant.destinationCongestion),
+    });
+  }
+
+  return { flights: history.flights, getFacts };
+}
