@@ -55,7 +55,7 @@ export const SCENARIOS = [
   ] },
   { label: "Arrived", baseNumber: 1600, exampleHourOffset: -2, aircraft: EMBRAER_175, legs: [
     { route: "BOS-DCA", startMin: 10, blockMin: 100, isFeatured: true },
-    { route: "DCA-BOS", startMin: 160, blockMin: 95 },
+    { route: "DCA-RDU", startMin: 160, blockMin: 75 },
   ] },
   { label: "Cancelled", baseNumber: 1700, exampleHourOffset: 2, aircraft: EMBRAER_175, legs: [
     { route: "MSP-ORD", startMin: 25, blockMin: 95, isCancelled: true, isFeatured: true },
@@ -69,7 +69,7 @@ export const SCENARIOS = [
   ] },
   { label: "Storm and ground stop", baseNumber: 2000, exampleHourOffset: 1, aircraft: AIRBUS_A320, legs: [
     { route: "CLT-ATL", startMin: -110, blockMin: 80 },
-    { route: "ATL-DFW", startMin: 35, blockMin: 145, delayMin: 75, isFeatured: true },
+    { route: "ATL-DFW", startMin: 35, blockMin: 145, delayMin: 50, isFeatured: true },
   ] },
   { label: "Snow, and crew near its duty limit", baseNumber: 2100, exampleHourOffset: 0, aircraft: BOEING_737, legs: [
     { route: "DTW-MSP", startMin: -150, blockMin: 120, delayMin: 290, noticeMin: 60 },
