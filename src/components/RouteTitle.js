@@ -1,16 +1,21 @@
+import { Text, View } from "react-native";
+
 import { formatCityPair, getDestinationName, getOriginName } from "../format/route";
-import { Title } from "./ui/Title";
+import { NO_BREAK_SPACE } from "../format/text";
+import { AppText } from "./ui/AppText";
 
 // At the title size, more characters than this take three or more lines on a phone.
 const MAX_TITLE_LENGTH = 36;
 
-export function RouteTitle({ leg, headingLevel }) {
+/** "Chicago to Denver". The destination is its own element, so that it wraps as a whole. */
+export function RouteTitle({ leg, ...viewProps }) {
+  const variant = formatCityPair(leg).length > MAX_TITLE_LENGTH ? "heading" : "title";
   return (
-    <Title
-      variant={formatCityPair(leg).length > MAX_TITLE_LENGTH ? "heading" : "title"}
-      text={`${getOriginName(leg)} to`}
-      emphasis={getDestinationName(leg)}
-      headingLevel={headingLevel}
-    />
+    <View className="flex-row flex-wrap" {...viewProps}>
+      <AppText variant={variant}>{`${getOriginName(leg)} to${NO_BREAK_SPACE}`}</AppText>
+      <AppText variant={variant}>
+        <Text className="font-display-italic">{getDestinationName(leg)}</Text>
+      </AppText>
+    </View>
   );
 }

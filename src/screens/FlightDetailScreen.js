@@ -31,7 +31,7 @@ function FlightHeading({ entry: { flight, leg, isCompleted }, isRefreshing, onRe
 
   return (
     <View>
-      <RouteTitle leg={leg} headingLevel={1} />
+      <RouteTitle leg={leg} accessible role="heading" aria-level={1} />
       <View className="-mt-1 -mr-3 -mb-2 min-h-target flex-row items-center">
         <AppText variant="caption" className="flex-1 py-2">
           {joinDetails([leg.airlineName, isCompleted && "Completed", lastUpdate])}

@@ -1,5 +1,5 @@
+import { getPredictedArrival } from "@chocks/core/delayCurve";
 import { shouldShowOutlook } from "@chocks/core/prediction";
-import { addMinutesToIsoTime } from "@chocks/core/time";
 import { View } from "react-native";
 
 import { formatSignedNumber } from "../../format/status";
@@ -18,11 +18,9 @@ const PERCENTILES = [
   { field: "delayP90", name: "P90", frequency: "9 times in 10" },
 ];
 
-function PercentileRow({ name, frequency, delayMin, schedArr, clockOptions, tone }) {
+function PercentileRow({ name, frequency, delayMin, arrivalTime, clockOptions, tone }) {
   const arrivalText =
-    schedArr === null
-      ? UNKNOWN
-      : `by ${formatTime(addMinutesToIsoTime(schedArr, delayMin), clockOptions)}`;
+    arrivalTime === null ? UNKNOWN : `by ${formatTime(arrivalTime, clockOptions)}`;
   return (
     <View role="listitem" accessible className="flex-row flex-wrap items-center gap-x-2">
       <View className="max-w-full min-w-30">
@@ -64,7 +62,7 @@ export function OutlookCard({ report }) {
               name={name}
               frequency={frequency}
               delayMin={prediction[field]}
-              schedArr={snapshot.schedArr}
+              arrivalTime={snapshot.schedArr && getPredictedArrival(report, prediction[field])}
               clockOptions={clockOptions}
               tone={isOutdated ? "muted" : "ink"}
             />

@@ -94,9 +94,9 @@ export function CompactFlightCard({ entry, row }) {
         <AppText variant="heading">{formatCityPair(entry.leg)}</AppText>
         <CardFooter row={row}>
           <AppText variant="caption" tone="ink">
-            {row.diversion ?? eventText}
+            {joinDetails([row.date, row.diversion ?? eventText])}
           </AppText>
-          <AppText variant="caption">{joinDetails([row.date, row.lastUpdate])}</AppText>
+          <AppText variant="caption">{row.lastUpdate}</AppText>
         </CardFooter>
       </View>
     </Card>

@@ -8,12 +8,8 @@ import { AppText } from "./AppText";
 export function LargeTime({ time, isVoid = false, className }) {
   const [digits, ...suffixes] = time.split(NO_BREAK_SPACE);
   return (
-    <AppText
-      variant="codeLarge"
-      tone={isVoid ? "muted" : "ink"}
-      className={clsx(isVoid && "line-through", className)}
-    >
-      {digits}
+    <AppText variant="codeLarge" tone={isVoid ? "muted" : "ink"} className={className}>
+      <Text className={clsx(isVoid && "line-through")}>{digits}</Text>
       {suffixes.length > 0 && <Text className="text-suffix"> {suffixes.join(" ")}</Text>}
     </AppText>
   );
