@@ -10,8 +10,18 @@ const FORMAT_OPTIONS = {
   hour12: false,
 };
 
+const formattersByTimeZone = {};
+
+function getFormatter(timeZone) {
+  formattersByTimeZone[timeZone] ??= new Intl.DateTimeFormat("en-US", {
+    ...FORMAT_OPTIONS,
+    timeZone,
+  });
+  return formattersByTimeZone[timeZone];
+}
+
 function getZoneOffsetMin(epochMs, timeZone) {
-  const text = new Intl.DateTimeFormat("en-US", { ...FORMAT_OPTIONS, timeZone }).format(epochMs);
+  const text = getFormatter(timeZone).format(epochMs);
   const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
   // Some engines format midnight as hour 24.
   const localMs = Date.UTC(year, month - 1, day, hour % 24, minute);
