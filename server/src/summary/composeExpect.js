@@ -1,7 +1,7 @@
 import { getCrewRisk } from "@chocks/core/operations";
 import { getCurrentDelayMin, isLate } from "@chocks/core/status";
 
-import { formatEstimatedTiming, formatRoundedDuration, joinSentences } from "./sentences.js";
+import { formatEstimatedTiming, formatQuarterHours, joinSentences } from "./sentences.js";
 
 const LIKELY_MIN_PROBABILITY = 60;
 
@@ -21,7 +21,7 @@ function describeLikelyArrival({ prediction, snapshot, destination }) {
 function describeWorstCase({ prediction, stage }) {
   if (prediction === null) return null;
   if (!isLate(prediction.delayP90)) return "A late arrival would be a surprise.";
-  const worstDelay = formatRoundedDuration(prediction.delayP90);
+  const worstDelay = formatQuarterHours(prediction.delayP90);
   if (isLate(prediction.delayP50) && !isLate(prediction.delayP90 - prediction.delayP50)) {
     return "That is unlikely to change by much.";
   }

@@ -3,7 +3,7 @@ import { isLate } from "@chocks/core/status";
 
 import { describeDisruptions } from "./describeDisruptions.js";
 import { describeInbound } from "./describeInbound.js";
-import { formatSentence, formatTiming } from "./sentences.js";
+import { formatQuarterHours, formatSentence, formatTiming } from "./sentences.js";
 
 const MAX_SENTENCE_COUNT = 3;
 const MINUTES_PER_DAY = 24 * 60;
@@ -50,11 +50,12 @@ function describeDelayed(situation) {
   if (!isLate(snapshot.depDelayMin)) {
     return [`${flightCode} is delayed, and the airline hasn't given a new time.`, ...circumstances];
   }
-  const delay = formatDuration(snapshot.depDelayMin);
   if (snapshot.estDep === null) {
-    const lead = `${flightCode} is at least ${delay} late leaving ${origin}, with no new time yet.`;
+    const delaySoFar = formatQuarterHours(snapshot.depDelayMin, Math.floor);
+    const lead = `${flightCode} is at least ${delaySoFar} late leaving ${origin}, with no new time yet.`;
     return [lead, ...circumstances];
   }
+  const delay = formatDuration(snapshot.depDelayMin);
   const inbound = describeInbound(situation);
   const disruptions = describeDisruptions(situation);
   if (inbound?.isDelayCause) {

@@ -8,7 +8,7 @@ import { composeSummary } from "./composeSummary.js";
 import { findLaterArrivalAdvice } from "./model/checkAdvice.js";
 import { findTime } from "./model/checkGrounding.js";
 import { joinFields } from "./model/promptFacts.js";
-import { buildSample, SAMPLES } from "./testing/sampleReports.js";
+import { buildForecast, buildSample, SAMPLES } from "./testing/sampleReports.js";
 
 function composeSample({ report, now }) {
   return composeSummary(report, now);
@@ -41,7 +41,7 @@ const WORDING_CASES = [
   ["groundStop", "happening", "A ground stop is holding flights to Denver. The Denver forecast"],
   ["groundStop", "expect", "Your odds of reaching Denver on time are about even."],
   ["delayedWithoutTime", "happening", "the airline hasn't given a new time."],
-  ["delayedPastPostedTime", "happening", "is at least 42 minutes late leaving Chicago"],
+  ["delayedPastPostedTime", "happening", "is at least 30 minutes late leaving Chicago"],
   ["longDelay", "expect", "The crew may be near their duty limit"],
   ["longDelay", "todo", "you may be entitled to a refund"],
   ["boardingLate", "happening", "is boarding at gate B12, 40 minutes behind schedule."],
@@ -70,6 +70,12 @@ test("weather at the origin is not mentioned once the flight is airborne", () =>
   const { weather } = SAMPLES.cancelled.report;
   const sample = buildSample(60, { snapshot: { status: "airborne" }, weather });
   assert.doesNotMatch(composeSample(sample).happening, /snow/);
+});
+
+test("congestion is not mentioned while the odds are good", () => {
+  const factor = { key: "congestion", effect: "hurts", weight: 0.1, note: "Denver is busy." };
+  const sample = buildSample(-120, { prediction: buildForecast(90, -8, 14, [factor]) });
+  assert.equal(composeSample(sample).happening, "XY 123 to Denver is on schedule.");
 });
 
 function assertForMixedSamples(assertSummary) {

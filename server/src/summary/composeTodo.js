@@ -4,7 +4,7 @@ import { getCurrentDelayMin, isLate } from "@chocks/core/status";
 
 import { describeInbound } from "./describeInbound.js";
 import { describeRights } from "./passengerRights.js";
-import { formatRoundedDuration, joinSentences } from "./sentences.js";
+import { formatQuarterHours, joinSentences } from "./sentences.js";
 
 const CONNECTION_RISK_DELAY_MIN = 30;
 
@@ -48,7 +48,7 @@ function adviseDistant({ prediction, destination }) {
   return [
     "Nothing to do yet: check back the day before.",
     needsBuffer
-      ? `If you're planning a connection or a pickup in ${destination}, leave room for a delay of ${formatRoundedDuration(prediction.delayP90)}.`
+      ? `If you're planning a connection or a pickup in ${destination}, leave room for a delay of ${formatQuarterHours(prediction.delayP90)}.`
       : `If you're planning a pickup in ${destination}, the scheduled time is a good guide.`,
   ];
 }

@@ -1,3 +1,4 @@
+import { shouldShowOutlook } from "@chocks/core/prediction";
 import { hasDeparted } from "@chocks/core/status";
 
 import { formatPhrase } from "./sentences.js";
@@ -17,12 +18,14 @@ function findAdverseNote(factors, factorKey) {
 }
 
 /** Returns a sentence for each airport or weather problem that still applies, by severity. */
-export function describeDisruptions({ snapshot, factors, weather, origin, destination }) {
+export function describeDisruptions(situation) {
+  const { snapshot, factors, weather, origin, destination } = situation;
   const isAtOrigin = !hasDeparted(snapshot.status) || snapshot.status === "departed";
   return [
     findAdverseNote(factors, "advisory"),
     isAtOrigin ? describeWeather(weather.origin, origin) : null,
     describeWeather(weather.destination, destination),
-    findAdverseNote(factors, "congestion"),
+    // Mild congestion is common, so it is mentioned only when the flight is at risk.
+    shouldShowOutlook(situation) ? findAdverseNote(factors, "congestion") : null,
   ].filter((sentence) => sentence !== null);
 }

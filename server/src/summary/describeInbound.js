@@ -37,7 +37,7 @@ function describeInboundLocation({ inbound, isOvernightStay }, { inboundOrigin, 
  * Returns `{ clause, isDelayCause }` for the inbound aircraft, or null if it is unknown. `clause`
  * is lower case. `isDelayCause` holds when the aircraft cannot be ready by the scheduled departure.
  */
-export function describeInbound({ ops, origin }) {
+export function describeInbound({ ops, origin, stage }) {
   if (ops === null || ops.inbound === null) return null;
   const { inbound } = ops;
   const names = { inboundOrigin: inbound.fromCity ?? inbound.from, origin };
@@ -49,12 +49,15 @@ export function describeInbound({ ops, origin }) {
   const turnRating = getTurnRating(ops);
   const isTurnKnown = turnRating !== null && ops.plannedTurnMin !== null;
   const delayMin = isTurnKnown ? ops.plannedTurnMin - ops.predictedTurnMin : null;
-  if (isLate(delayMin)) {
+  // Once the flight is late, the slack in its scheduled turn no longer matters.
+  const isSlackRelevant = stage === "upcoming";
+  if (isLate(delayMin) && (turnRating === "tight" || isSlackRelevant)) {
     const lateness = describeLateInbound(inbound, delayMin, names);
     const clause = `your aircraft ${lateness}${LATE_INBOUND_OUTCOMES[turnRating]}`;
     return { clause, isDelayCause: turnRating === "tight" };
   }
-  const turnRemark = turnRating === "tight" ? ", with only a short stop before your flight" : "";
+  const isShortStop = turnRating === "tight" && isSlackRelevant;
+  const turnRemark = isShortStop ? ", with only a short stop before your flight" : "";
   const clause = `your aircraft ${describeInboundLocation(ops, names)}${turnRemark}`;
   return { clause, isDelayCause: false };
 }

@@ -18,10 +18,14 @@ export function joinSentences(sentences) {
   return sentences.filter((sentence) => sentence !== null).join(" ");
 }
 
-/** Formats a forecast duration to the nearest 5 minutes, or 15 minutes from two hours up. */
-export function formatRoundedDuration(minutes) {
-  const stepMin = minutes < 120 ? 5 : 15;
-  return formatDuration(Math.round(minutes / stepMin) * stepMin);
+/** Formats `minutes` in whole quarter hours, which keeps the text stable between refreshes. */
+export function formatQuarterHours(minutes, roundCount = Math.round) {
+  return formatDuration(roundCount(minutes / 15) * 15);
+}
+
+function formatEstimate(minutes) {
+  const isLong = minutes >= 2 * 60;
+  return `about ${isLong ? formatQuarterHours(minutes) : formatDuration(Math.round(minutes / 5) * 5)}`;
 }
 
 /** Formats a reported delay: "40 minutes late", "12 minutes early" or "on time". */
@@ -32,5 +36,5 @@ export function formatTiming(delayMin, formatMinutes = formatDuration) {
 
 /** Formats a forecast delay: "about 35 minutes late", "about 10 minutes early" or "on time". */
 export function formatEstimatedTiming(delayMin) {
-  return formatTiming(delayMin, (minutes) => `about ${formatRoundedDuration(minutes)}`);
+  return formatTiming(delayMin, formatEstimate);
 }

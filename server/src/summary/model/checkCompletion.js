@@ -1,12 +1,8 @@
 import { z } from "zod";
 
 import { findLaterArrivalAdvice, findMisstatedRights, findOmittedRights } from "./checkAdvice.js";
-import {
-  findTime,
-  findUnknownName,
-  findUnknownNumber,
-  findUnknownTopic,
-} from "./checkGrounding.js";
+import { findTime, findUnknownNumber, findUnknownTopic } from "./checkGrounding.js";
+import { findUnknownName } from "./checkNames.js";
 import { findContradiction, findOmittedStatus } from "./checkStatus.js";
 import { joinFields } from "./promptFacts.js";
 

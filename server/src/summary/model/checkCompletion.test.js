@@ -22,6 +22,7 @@ for (const sampleName of Object.keys(SAMPLES)) {
 
 // Columns: sample, part, text.
 const ACCEPTED_CASES = [
+  ["onTime", "todo", "Good news so far. Ensure you are at the gate for boarding."],
   [
     "delayed",
     "happening",
@@ -43,7 +44,7 @@ const ACCEPTED_CASES = [
   [
     "onTime",
     "expect",
-    "You should arrive on time, with a 1 in 10 chance of being over 25 minutes late.",
+    "You should arrive on time, with a 1 in 10 chance of being over 30 minutes late.",
   ],
   ["airborneLate", "happening", "XY 123 departed 52 minutes late and is now en route to Denver."],
   ["cancelled", "todo", "Ask the airline for a new one. You may be entitled to a refund."],
@@ -67,6 +68,7 @@ const REJECTED_CASES_BY_REASON = {
     ["delayed", "happening", "your flight to dallas is delayed."],
   ],
   time: [
+    ["delayed", "expect", "You will reach Denver on Friday."],
     ["delayed", "expect", "You will reach Denver at 19:00."],
     ["delayed", "expect", "You will reach Denver around seven pm."],
     ["delayed", "expect", "You will reach Denver tonight."],
@@ -89,7 +91,7 @@ const REJECTED_CASES_BY_REASON = {
     ["delayed", "happening", "Your aircraft left Dallas late."],
     ["delayed", "happening", "Dallas is holding up your late aircraft."],
     ["delayed", "happening", "Your aircraft left DFW late."],
-    ["delayed", "expect", "You will reach Denver on Friday."],
+    ["delayed", "happening", "DFW is holding up your late aircraft."],
   ],
   status_contradicted: [
     ["delayed", "happening", "XY 123 is currently on time."],
@@ -104,7 +106,7 @@ const REJECTED_CASES_BY_REASON = {
     ["onTime", "happening", "XY 123 is delayed."],
     ["onTime", "happening", "XY 123 is now boarding."],
     ["onTime", "happening", "XY 123 has been diverted."],
-    ["onTime", "expect", "You will reach Denver 25 minutes late."],
+    ["onTime", "expect", "You will reach Denver 30 minutes late."],
     ["airborne", "happening", "XY 123 has landed in Denver."],
     ["airborne", "happening", "XY 123 hasn’t left Chicago."],
     ["airborneLate", "happening", "XY 123 left Chicago on time."],

@@ -7,9 +7,8 @@ import {
 } from "./quantities.js";
 
 // The facts hold no clock time or date, because the server does not know the reader's time mode.
-// Weekdays and months are capitalized, so `findUnknownName` rejects them.
 const TIME_PATTERN =
-  /\d:\d\d|\d ?[ap]\.?m\b|\b(o.clock|noon|midday|midnight|today|tonight|tomorrow|yesterday|morning|afternoon|evening|(half|quarter) (past|to))\b/;
+  /\d:\d\d|\d ?[ap]\.?m\b|\b(o.clock|noon|midday|midnight|tonight|tomorrow|yesterday|(mon|tues|wednes|thurs|fri|satur|sun)day|morning|afternoon|evening|(half|quarter) (past|to))\b/;
 const UNCHECKABLE_AMOUNT_PATTERN =
   /[$€£°]|\b(hundreds?|thousands?|dozens?|twice|double|thirds?|quarters?|hours|knots?|kt|mph|km|miles?|feet|degrees|dollars|euros|pounds)\b/;
 // A ratio, a gate or terminal with its label, or any other word that contains a digit.
@@ -18,30 +17,15 @@ const IDENTIFIER_PATTERN =
 const RATIO_PATTERN = /(\d+)[ -](?:times? |flights? )?(?:in|out of)[ -](\d+)/g;
 const CODE_SPACING_PATTERN = /\b([a-z]{2,3})(\d+)/g;
 
-const WORD_PATTERN = /\p{L}+/gu;
-const CAPITALIZED_WORD_PATTERN = /(?<!\p{L})\p{Lu}\p{L}*/gu;
-// Capitalized words that name nothing. Any other one must occur in the facts.
-const COMMON_WORDS = new Set(
-  `a about after airline airport all allow already also although an and any anyone arrival arrive as
-  ask at be because before board boarding both but by chances check conditions confirm connecting
-  consider contact continue currently delay delays departure depending despite do don due even
-  everything expect flight flights follow for friends from gate get given go have he head her here
-  however i if in it its just keep leave let listen look make meanwhile meet meeting monitor more
-  most no none nothing now odds on once one only or other otherwise our overall passengers people
-  picking plan please prepare proceed rebook remain remember right seats she should since sit so
-  some someone stay still stick talk terminal that the their then there these they things this those
-  though to travelers travellers under unfortunately unless until use wait watch we weather when
-  whether while whoever with you your`.split(/\s+/),
-);
-
-// Causes, conditions and remedies that a model tends to invent.
+// Causes, conditions and remedies. Text may mention one only if the facts do.
 // prettier-ignore
 const TOPIC_PATTERNS = [
   /storm|thunder|lightning/, /\b(rain|shower|drizzl)/, /\b(snow|blizzard|sleet)/, /\b(fog|mist\b)/,
   /wind(s|y)?\b|\bgust/, /\b(de-?)?(ice|icy|icing)\b|frost/, /\bhail/, /hurricane|tornado|typhoon/,
   /turbulen/, /\bsunny|clear sk/, /mechanical|maintenance|technical|engine\b/, /\bstrike/,
   /emergency|medical|accident|crash/, /\b(crew|pilot|staffing)/, /ground stop/, /air traffic/,
-  /weather/, /refund|money back|reimburs/, /compensat/, /voucher|hotel|upgrade|lounge/, /\b(food|meal)/,
+  /weather/, /today/, /refund|money back|reimburs/, /compensat/, /voucher|hotel|upgrade|lounge/,
+  /\b(food|meal)/,
 ];
 
 export function findTime(text) {
@@ -68,12 +52,6 @@ export function findUnknownNumber(text, factsText) {
     UNCHECKABLE_AMOUNT_PATTERN.exec(maskQuantities(text))?.[0] ??
     null
   );
-}
-
-export function findUnknownName(text, factsText) {
-  const knownWords = new Set(factsText.toLowerCase().match(WORD_PATTERN));
-  const isKnown = (word) => knownWords.has(word) || COMMON_WORDS.has(word);
-  return text.match(CAPITALIZED_WORD_PATTERN)?.find((word) => !isKnown(word.toLowerCase())) ?? null;
 }
 
 export function findUnknownTopic(text, factsText) {

@@ -3,7 +3,9 @@ import { getCurrentDelayMin, hasDeparted, isLate } from "@chocks/core/status";
 import { extractQuantities, normalizeNumbers } from "./quantities.js";
 
 const CLAUSE_BOUNDARY_PATTERN = /[.,;:!?\n]| (?:and|but|so|because|as|while|since) /;
-const CONDITIONAL_CLAUSE_PATTERN = /^\s*(if|once|when|until|unless)\b/;
+// A condition, or a remark on other flights, makes no claim about this one.
+const IGNORED_CLAUSE_PATTERN =
+  /^\s*(if|once|when|until|unless)\b|recent flights|(arrivals at|departures from) /;
 const INBOUND_CLAUSE_PATTERN = /\b(aircraft|plane|inbound|incoming)\b/;
 const ADVERB_PATTERN = / (now|currently|still|already|just|safely|right|slightly|officially)\b/g;
 // Opens a statement about the arrival: "will reach Denver about 35", "landed in Denver".
@@ -93,7 +95,7 @@ const REQUIRED_PATTERNS_BY_STATUS = {
 function splitClauses(text) {
   const normalizedText = normalizeNumbers(text).replaceAll("’", "'").replace(ADVERB_PATTERN, "");
   const clauses = normalizedText.split(CLAUSE_BOUNDARY_PATTERN);
-  return clauses.filter((clause) => !CONDITIONAL_CLAUSE_PATTERN.test(clause));
+  return clauses.filter((clause) => !IGNORED_CLAUSE_PATTERN.test(clause));
 }
 
 /** Before departure, a clause about "the aircraft" describes the inbound leg. */
