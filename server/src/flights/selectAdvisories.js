@@ -17,9 +17,14 @@ function isFaaAirport(airport) {
   return FAA_COUNTRY_CODES.includes(airport.countryCode);
 }
 
-function isInForce({ startsAt, endsAt }, time, now) {
-  if (time === null || (startsAt !== null && time < startsAt)) return false;
-  return time <= (endsAt ?? Math.max(now, startsAt ?? now) + OPEN_ENDED_DURATION_MS);
+/**
+ * Returns whether the advisory overlaps the remaining wait from `scheduledTime` to `expectedTime`.
+ * Airlines post an estimate just after the end of the advisory that causes the delay.
+ */
+function isInForce({ startsAt, endsAt }, { scheduledTime, expectedTime }, now) {
+  if (expectedTime === null || (startsAt !== null && expectedTime < startsAt)) return false;
+  const waitStartsAt = Math.min(Math.max(now, scheduledTime ?? expectedTime), expectedTime);
+  return waitStartsAt <= (endsAt ?? Math.max(now, startsAt ?? now) + OPEN_ENDED_DURATION_MS);
 }
 
 /** Returns whether a ground stop or ground delay holds the flights on a route. */
@@ -37,11 +42,14 @@ function isInScope({ scopeRadiusNm, scopeFacilities }, { origin, destination }) 
 function isInForceAtDeparture(advisory, leg, now) {
   if (hasTakenOff(leg)) return false;
   const isTaxiing = leg.phase === "departed" && hasFreshLiveReport(leg, now);
-  return isInForce(advisory, isTaxiing ? now : getExpectedDeparture(leg, now), now);
+  const expectedTime = isTaxiing ? now : getExpectedDeparture(leg, now);
+  return isInForce(advisory, { scheduledTime: leg.schedDep, expectedTime }, now);
 }
 
 function isInForceAtArrival(advisory, leg, now) {
-  return !hasLanded(leg) && isInForce(advisory, getExpectedArrival(leg, now), now);
+  if (hasLanded(leg)) return false;
+  const expectedTime = getExpectedArrival(leg, now);
+  return isInForce(advisory, { scheduledTime: leg.schedArr, expectedTime }, now);
 }
 
 function affectsDeparture(advisory, leg, now) {

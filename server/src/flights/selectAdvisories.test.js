@@ -29,6 +29,21 @@ describe("at the destination", () => {
     );
   });
 
+  test("a ground stop applies to a flight that is posted to depart just after it", () => {
+    assert.equal(
+      isSelected({ endsAt: getRelativeTime(60) }, { estDep: getRelativeTime(70) }),
+      true,
+    );
+  });
+
+  test("a ground stop that has ended no longer applies to the flight that it delayed", () => {
+    const now = getRelativeTime(65);
+    assert.equal(
+      isSelected({ endsAt: getRelativeTime(60) }, { estDep: getRelativeTime(70) }, now),
+      false,
+    );
+  });
+
   test("a ground stop does not apply to an airborne flight", () => {
     assert.equal(isSelected({}, { phase: "airborne" }), false);
   });
