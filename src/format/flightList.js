@@ -4,11 +4,18 @@ import { getArrivalTime, getDepartureTime, getStatusLabel, hasDeparted } from "@
 
 import { formatRelativeDate } from "./dates";
 import { describeDiversion, formatCityPair } from "./route";
-import { describeLateness, isRunningLate } from "./status";
+import { describeLateness, isRunningLate, isUnannouncedDelayLikely } from "./status";
 import { OUTDATED_LABEL } from "./text";
 import { formatLastUpdate, formatTime } from "./times";
 
 const NUMBER_WORDS = ["No", "One", "Two", "Three", "Four", "Five", "Six", "Seven", "Eight", "Nine"];
+
+const PREDICATE_BY_STATE = {
+  cancelled: ({ snapshot }) => snapshot.status === "cancelled",
+  diverted: ({ snapshot }) => snapshot.status === "diverted",
+  "running late": ({ snapshot }) => snapshot.status !== "arrived" && isRunningLate(snapshot),
+  "likely to be late": isUnannouncedDelayLikely,
+};
 
 function spellCount(count) {
   return NUMBER_WORDS[count] ?? String(count);
@@ -19,14 +26,9 @@ export function summarizeFlights(entries) {
   const activeEntries = entries.filter((entry) => !entry.isCompleted);
   if (activeEntries.length === 0) return "Nothing coming up.";
 
-  const snapshots = activeEntries.flatMap(({ report }) => (report ? [report.snapshot] : []));
-  const countByState = {
-    cancelled: snapshots.filter(({ status }) => status === "cancelled").length,
-    diverted: snapshots.filter(({ status }) => status === "diverted").length,
-    "running late": snapshots.filter(({ status }) => status !== "arrived").filter(isRunningLate)
-      .length,
-  };
-  const stateSentences = Object.entries(countByState)
+  const reports = activeEntries.map((entry) => entry.report).filter(Boolean);
+  const stateSentences = Object.entries(PREDICATE_BY_STATE)
+    .map(([state, predicate]) => [state, reports.filter(predicate).length])
     .filter(([, count]) => count > 0)
     .map(([state, count]) => {
       const subject = activeEntries.length === 1 ? "It" : spellCount(count);
@@ -59,7 +61,8 @@ function getDisplayedEvent({ leg, report, isCompleted }) {
 /** Returns the display values of one My Flights row. A value that does not apply is null. */
 export function describeFlightRow(entry, { now, clockOptions }) {
   const { flight, leg, report, isCompleted } = entry;
-  const prediction = isCompleted ? null : (report?.prediction ?? null);
+  const hasOdds = report !== null && !isCompleted && report.snapshot.status !== "cancelled";
+  const prediction = hasOdds ? report.prediction : null;
   const isOutdated = prediction !== null && isPredictionOutdated(prediction, now);
   const event = getDisplayedEvent(entry);
   const row = {
@@ -70,6 +73,7 @@ export function describeFlightRow(entry, { now, clockOptions }) {
     lateness: report && describeLateness(report.snapshot),
     diversion: report?.snapshot.status === "diverted" ? describeDiversion(report.snapshot) : null,
     headline: prediction && prediction.headline,
+    isUnannouncedDelayLikely: prediction !== null && isUnannouncedDelayLikely(report),
     onTimeProb: prediction && prediction.onTimeProb,
     isOutdated,
     lastUpdate: formatLastUpdate(flight.lastFetchedAt, now),

@@ -17,6 +17,7 @@ test.each([
   ["Three flights. One is running late.", [DELAYED_ENTRY, buildEntry(), buildEntry()]],
   ["Two flights. Two are running late.", [DELAYED_ENTRY, DELAYED_ENTRY]],
   ["One flight. It is cancelled.", [buildEntry({ snapshot: { status: "cancelled" } })]],
+  ["One flight. It is likely to be late.", [buildEntry({ prediction: { onTimeProb: 49 } })]],
   ["Nothing coming up.", [buildEntry({ isCompleted: true })]],
 ])("summarizeFlights says: %s", (expected, entries) => {
   expect(summarizeFlights(entries)).toBe(expected);

@@ -5,6 +5,7 @@ import { UNKNOWN } from "./text";
 
 const GOOD_PROBABILITY_MIN = 70;
 const WATCH_PROBABILITY_MIN = 40;
+const EVEN_ODDS = 50;
 
 /** Returns the colour token for a snapshot or a rotation leg. */
 export function getStatusTone(flightState) {
@@ -21,6 +22,11 @@ export function isRunningLate(flightState) {
 export function getProbabilityTone(percent) {
   if (percent >= GOOD_PROBABILITY_MIN) return "good";
   return percent >= WATCH_PROBABILITY_MIN ? "watch" : "bad";
+}
+
+/** Returns whether the odds are against a flight that the airline does not yet show as late. */
+export function isUnannouncedDelayLikely({ snapshot, prediction }) {
+  return prediction !== null && prediction.onTimeProb < EVEN_ODDS && !isRunningLate(snapshot);
 }
 
 /** Returns "+35", "−6" or "0". */

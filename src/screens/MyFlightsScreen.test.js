@@ -30,6 +30,17 @@ test("a row shows the route, the status and the odds", async () => {
   expect(getRow()).toHaveTextContent(/ORD → DEN.*On time.*Chicago to Denver.*84%/);
 });
 
+test("a later row gives the reason when the odds contradict an On time status", async () => {
+  const prediction = { onTimeProb: 12, headline: "Your aircraft is 55 minutes late." };
+  const earlierLeg = { flightNumber: "1", schedDep: "2027-01-07T15:00:00-06:00" };
+
+  await renderAppShell({
+    reports: [buildReport({ leg: earlierLeg }), buildReport({ prediction })],
+  });
+
+  expect(getRow()).toHaveTextContent(/Your aircraft is 55 minutes late/);
+});
+
 test("going offline shows the banner", async () => {
   await renderAppShell({ reports: [buildReport()] });
 

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { ScopedTheme } from "uniwind";
 
 import { formatAirportPair, formatCityPair } from "../../format/route";
+import { getProbabilityTone } from "../../format/status";
 import { joinDetails, OUTDATED_LABEL } from "../../format/text";
 import { RouteTitle } from "../RouteTitle";
 import { StatusChip } from "../StatusChip";
@@ -49,7 +50,7 @@ function CardFooter({ row, children }) {
         <OddsFigure
           percent={row.onTimeProb}
           caption="on time"
-          tone={row.isOutdated ? "muted" : "ink"}
+          tone={row.isOutdated ? "muted" : getProbabilityTone(row.onTimeProb)}
         />
       )}
     </View>
@@ -92,6 +93,9 @@ export function CompactFlightCard({ entry, row }) {
       <View className="gap-0.5">
         <CardHeader entry={entry} />
         <AppText variant="heading">{formatCityPair(entry.leg)}</AppText>
+        {row.isUnannouncedDelayLikely && row.headline ? (
+          <AppText variant="reason">{row.headline}</AppText>
+        ) : null}
         <CardFooter row={row}>
           <AppText variant="caption" tone="ink">
             {joinDetails([row.date, row.diversion ?? eventText])}

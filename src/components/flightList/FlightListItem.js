@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Entrance } from "../ui/Entrance";
 import { SectionHeading } from "../ui/Section";
-import { ConnectionLink } from "./ConnectionLink";
+import { ConnectionLinks } from "./ConnectionLinks";
 import { FlightRow } from "./FlightRow";
 
 /** Renders one item of `buildListItems`. */
@@ -12,9 +12,7 @@ export function FlightListItem({ entry, sectionTitle, isFeatured, links }) {
     <Entrance>
       <View className={clsx("gap-3 px-gutter", sectionTitle ? "pt-section" : "pt-3")}>
         {sectionTitle && <SectionHeading title={sectionTitle} />}
-        {links.map((link) => (
-          <ConnectionLink key={link.connection.arrivingLegId} {...link} departingLeg={entry.leg} />
-        ))}
+        {links.length > 0 && <ConnectionLinks links={links} departingLeg={entry.leg} />}
         <FlightRow entry={entry} isFeatured={isFeatured} />
       </View>
     </Entrance>

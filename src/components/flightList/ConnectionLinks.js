@@ -9,8 +9,7 @@ import { Rating } from "../ui/DetailRow";
 import { TimelineRail } from "../ui/TimelineItem";
 import { OddsFigure } from "./OddsFigure";
 
-/** The layover before `departingLeg`. Its rail reaches the row above when that row `isAdjacent`. */
-export function ConnectionLink({ connection, arrivingReport, departingLeg, isAdjacent }) {
+function ConnectionLink({ connection, arrivingReport, departingLeg, isRailStart }) {
   const isOutdated = useIsOutdated(arrivingReport.prediction);
   const { title, flightCodes, rating, detail } = describeConnection(
     connection,
@@ -21,12 +20,8 @@ export function ConnectionLink({ connection, arrivingReport, departingLeg, isAdj
   const tone = hasOdds && isOutdated ? "muted" : rating.tone;
 
   return (
-    <View
-      role="group"
-      aria-label={title}
-      className={clsx("-mb-3 flex-row gap-3 px-4", isAdjacent && "-mt-3")}
-    >
-      <TimelineRail tone={tone} isFirst={!isAdjacent} density="spacious" />
+    <View role="group" aria-label={title} className="flex-row gap-3 px-4">
+      <TimelineRail tone={tone} isFirst={isRailStart} density="spacious" />
       <View accessible className="flex-1 gap-1 py-5">
         <View className="flex-row items-start gap-3">
           <View className="flex-1 gap-1">
@@ -47,6 +42,24 @@ export function ConnectionLink({ connection, arrivingReport, departingLeg, isAdj
           </AppText>
         )}
       </View>
+    </View>
+  );
+}
+
+/** The layovers before `departingLeg`. The rail reaches the row above only if that row connects. */
+export function ConnectionLinks({ links, departingLeg }) {
+  const isAdjacent = links.some((link) => link.isAdjacent);
+  return (
+    <View className={clsx("-mb-3", isAdjacent && "-mt-3")}>
+      {links.map(({ connection, arrivingReport }, index) => (
+        <ConnectionLink
+          key={connection.arrivingLegId}
+          connection={connection}
+          arrivingReport={arrivingReport}
+          departingLeg={departingLeg}
+          isRailStart={index === 0 && !isAdjacent}
+        />
+      ))}
     </View>
   );
 }
