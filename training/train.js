@@ -10,10 +10,9 @@ import {
   runCommand,
 } from "./commandLine.js";
 import { formatTable } from "./evaluation/formatTable.js";
-import { HORIZONS } from "./evaluation/horizons.js";
 import {
   isInDateRange,
-  replayForecasts,
+  replayAllHorizons,
   selectScoredFlights,
 } from "./evaluation/replayForecasts.js";
 import { reportAccuracy } from "./evaluation/reportAccuracy.js";
@@ -43,12 +42,12 @@ function selectTrainingFlights(history, holdOutRanges) {
 
 /** Prints the figures of each held-out period, and returns the track record. */
 function evaluateHeldOutPeriods(flightsByPeriod, history, model) {
-  const { getFacts } = createReplay(history);
+  const replay = createReplay(history);
   const periods = flightsByPeriod.map(describePeriod);
   const forecasts = flightsByPeriod.flatMap((flights, index) => {
     const title = formatPeriod(periods[index]);
     reportProgress(`Evaluating ${title}`);
-    const periodForecasts = replayForecasts({ flights, horizons: HORIZONS, getFacts, model });
+    const periodForecasts = replayAllHorizons(flights, replay, model);
     console.log(formatTable(title, reportAccuracy(periodForecasts, model)));
     return periodForecasts;
   });

@@ -1,14 +1,14 @@
 // The baseline that statistics sites show: the late share by carrier, origin and time of day.
 import { isLate } from "@chocks/core/status";
-import { getFlightKeys } from "@chocks/server/forecast/statistics/definitions";
 
+import { getCachedFlightKeys } from "../fit/flightKeys.js";
 import { getArrivalDelayMin } from "../history/outcomes.js";
 
 // Each group's share is shrunk toward that of the wider group by this many flights.
 const PRIOR_FLIGHT_COUNT = 50;
 
 function listGroupKeys(flight) {
-  const { carrierTime, carrierOriginTime } = getFlightKeys(flight);
+  const { carrierTime, carrierOriginTime } = getCachedFlightKeys(flight);
   return ["all", carrierTime, carrierOriginTime];
 }
 

@@ -1,3 +1,4 @@
+// A horizon's `getInstant(flight)` returns when to forecast a flight, or null if that is too late.
 import { MS_PER_MINUTE } from "@chocks/core/time";
 
 const TAXIING_OFFSET_MS = 5 * MS_PER_MINUTE;
@@ -18,17 +19,19 @@ function createUnderWayHorizon(name, getTime) {
   return { name, horizonMin: null, getInstant };
 }
 
-/** `getInstant(flight)` returns when to forecast a flight that operated, or null if it is too late. */
-export const HORIZONS = [
-  ...[4320, 360, 120, 30, -20].map(createGateHorizon),
+export const GATE_HORIZONS = [4320, 360, 120, 30, -20].map(createGateHorizon);
+
+export const HALFWAY_HORIZON = createUnderWayHorizon(
+  "halfway",
+  ({ actDep, schedDep, schedArr }) => actDep + (schedArr - schedDep) / 2,
+);
+
+export const UNDER_WAY_HORIZONS = [
   createUnderWayHorizon("taxiing", ({ actDep }) => actDep + TAXIING_OFFSET_MS),
-  createUnderWayHorizon(
-    "halfway",
-    ({ actDep, schedDep, schedArr }) => actDep + (schedArr - schedDep) / 2,
-  ),
+  HALFWAY_HORIZON,
   createUnderWayHorizon("landed", ({ actLanding }) => actLanding),
 ];
 
 export function findHorizon(horizonMin) {
-  return HORIZONS.find((horizon) => horizon.horizonMin === horizonMin);
+  return GATE_HORIZONS.find((horizon) => horizon.horizonMin === horizonMin);
 }

@@ -5,9 +5,17 @@ import { groups, mean, sort, sum } from "d3-array";
 const BAND_COUNT = 10;
 const PINBALL_PERCENTILES = [50, 75, 90];
 
+export function measureMeans(outcomes) {
+  return {
+    forecastShare: mean(outcomes, ({ probability }) => probability),
+    observedShare: mean(outcomes, ({ hasOccurred }) => Number(hasOccurred)),
+    count: outcomes.length,
+  };
+}
+
 /** Returns 1 minus the ratio of the Brier score to that of the outcomes' own base rate. */
 export function measureSkill(outcomes) {
-  const baseRate = mean(outcomes, ({ hasOccurred }) => Number(hasOccurred));
+  const baseRate = measureMeans(outcomes).observedShare;
   const brierScore = mean(outcomes, (outcome) => (outcome.probability - outcome.hasOccurred) ** 2);
   return 1 - brierScore / (baseRate * (1 - baseRate));
 }
@@ -33,11 +41,7 @@ export function measureAuc(outcomes) {
 export function measureCalibrationBands(outcomes) {
   const getBandIndex = ({ probability }) =>
     Math.min(Math.floor(probability * BAND_COUNT), BAND_COUNT - 1);
-  return groupInOrder(outcomes, getBandIndex).map((members) => ({
-    forecastShare: mean(members, ({ probability }) => probability),
-    observedShare: mean(members, ({ hasOccurred }) => Number(hasOccurred)),
-    count: members.length,
-  }));
+  return groupInOrder(outcomes, getBandIndex).map(measureMeans);
 }
 
 export function measureCalibrationError(outcomes) {

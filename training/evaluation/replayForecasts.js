@@ -3,6 +3,9 @@ import { predictDelay } from "@chocks/server/forecast/predictDelay";
 
 import { getArrivalDelayMin, selectUsableFlights } from "../history/outcomes.js";
 import { InputError } from "../inputError.js";
+import { GATE_HORIZONS, UNDER_WAY_HORIZONS } from "./horizons.js";
+
+const MAX_UNDER_WAY_FLIGHT_COUNT = 10_000;
 
 export function isInDateRange({ serviceDate }, { from, to }) {
   return from <= serviceDate && serviceDate <= to;
@@ -34,6 +37,21 @@ export function replayForecasts({ flights, horizons, getFacts, model }) {
     }
   }
   return forecasts;
+}
+
+/** Returns at most `maxCount` of `items`, evenly spaced. */
+export function sampleEvenly(items, maxCount) {
+  const step = Math.ceil(items.length / maxCount);
+  return items.filter((_, index) => index % step === 0);
+}
+
+/** Forecasts every flight at the gate horizons, and a sample of them under way. */
+export function replayAllHorizons(flights, { getFacts }, model) {
+  const sample = sampleEvenly(flights, MAX_UNDER_WAY_FLIGHT_COUNT);
+  return [
+    ...replayForecasts({ flights, horizons: GATE_HORIZONS, getFacts, model }),
+    ...replayForecasts({ flights: sample, horizons: UNDER_WAY_HORIZONS, getFacts, model }),
+  ];
 }
 
 export function convertToOutcome({ onTimeProb, arrivalDelayMin }) {

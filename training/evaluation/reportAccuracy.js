@@ -1,6 +1,6 @@
 import { formatPercent } from "./formatTable.js";
 import { predictHistoryLateShare } from "./historyBaseline.js";
-import { HORIZONS } from "./horizons.js";
+import { GATE_HORIZONS, UNDER_WAY_HORIZONS } from "./horizons.js";
 import {
   measureAuc,
   measureCalibrationError,
@@ -31,7 +31,7 @@ export function summarizeForecasts(forecasts) {
 
 /** Returns one table row per horizon, with the history baseline beside the model. */
 export function reportAccuracy(scoredForecasts, model) {
-  return HORIZONS.flatMap((horizon) => {
+  return [...GATE_HORIZONS, ...UNDER_WAY_HORIZONS].flatMap((horizon) => {
     const forecasts = scoredForecasts.filter((forecast) => forecast.horizon === horizon);
     if (forecasts.length === 0) return [];
     const baselineOutcomes = forecasts.map((forecast) => ({

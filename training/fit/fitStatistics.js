@@ -4,7 +4,6 @@ import { TYPICAL_OVERRUN_MIN } from "@chocks/server/forecast/inputs/usualTimes";
 import { clamp } from "@chocks/server/forecast/math";
 import {
   FLIGHT_STATISTICS,
-  getFlightKeys,
   getMonthlyKeys,
   MONTHLY_STATISTICS,
 } from "@chocks/server/forecast/statistics/definitions";
@@ -14,6 +13,7 @@ import { group, mean, rollup, sum } from "d3-array";
 
 import { forEachTurn, getArrivalDelayMin, getDepartureDelayMin } from "../history/outcomes.js";
 import { createTables, fitStatisticYear } from "./fitStatistic.js";
+import { getCachedFlightKeys } from "./flightKeys.js";
 
 // Traffic was far below normal from March 2020 to May 2021.
 const PANDEMIC_MONTHS = { first: 2020 * 12 + 3, last: 2021 * 12 + 5 };
@@ -66,7 +66,7 @@ function fitFlightYear(flights, aircraftByRegistration, tables) {
     (flight) => flight.serviceDate,
   );
   const contexts = flights.map((flight) => ({
-    keys: getFlightKeys(flight),
+    keys: getCachedFlightKeys(flight),
     turn: turnsByFlight.get(flight),
     dailyLateShare: lateShareByDate.get(flight.serviceDate),
   }));

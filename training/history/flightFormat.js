@@ -14,12 +14,14 @@ const MAX_EARLY_DEPARTURE_MIN = 120;
 const MAX_TIME_RECOVERED_MIN = 180;
 
 const dateValidity = new LRUCache({ max: 1000, memoMethod: isServiceDate });
+// Millions of flights share a few thousand strings. One copy of each saves memory and hashing.
+const internedStrings = new LRUCache({ max: 50_000, memoMethod: (text) => text });
 
 function parseDate(row) {
   if (row.FlightDate === null || !dateValidity.memo(row.FlightDate)) {
     throw new RowError(row, "FlightDate", "YYYY-MM-DD");
   }
-  return row.FlightDate;
+  return internedStrings.memo(row.FlightDate);
 }
 
 function parseAirport(row, column) {
@@ -51,8 +53,8 @@ function getClockDifferenceMin(row, startColumn, endColumn, minimum = 0) {
 
 /** Allegiant reports its registrations without the leading N. */
 function parseRegistration(row) {
-  const tailNumber = row.Tail_Number?.toUpperCase() ?? null;
-  return tailNumber !== null && /^\d/.test(tailNumber) ? `N${tailNumber}` : tailNumber;
+  if (row.Tail_Number === null) return null;
+  return internedStrings.memo(row.Tail_Number.toUpperCase().replace(/^(?=\d)/, "N"));
 }
 
 function parseScheduledArrival(row, schedDep, destination) {
@@ -118,7 +120,7 @@ function parseRow(row) {
   const schedArr = parseScheduledArrival(row, schedDep, destination);
   const { phase, actDep, actTakeoff, actLanding, actArr } = parseOutcome(row, schedDep, schedArr);
   return createFlight({
-    carrierCode: requireText(row, "Reporting_Airline").toUpperCase(),
+    carrierCode: internedStrings.memo(requireText(row, "Reporting_Airline").toUpperCase()),
     flightNumber: String(requireNumber(row, "Flight_Number_Reporting_Airline")),
     registration: parseRegistration(row),
     serviceDate,

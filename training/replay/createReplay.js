@@ -1,14 +1,21 @@
 import { addDaysToDate } from "@chocks/core/serviceDate";
+import { MS_PER_MINUTE } from "@chocks/core/time";
 import { assembleFacts } from "@chocks/server/flights/assembleFacts";
 import { getRelevantInputs } from "@chocks/server/flights/relevantInputs";
-import { getBoardInterval, measureCongestion } from "@chocks/server/forecast/congestion";
+import {
+  getBoardInterval,
+  getMeasurementTime,
+  measureCongestion,
+} from "@chocks/server/forecast/congestion";
 import { LRUCache } from "lru-cache";
 
 import { indexHistory } from "./indexHistory.js";
 import { viewFlight } from "./viewFlight.js";
 
-// About a day of quarter hours at every US airport. Callers visit flights in time order.
-const CONGESTION_CACHE_SIZE = 40_000;
+// About half a day of quarter hours at every US airport. Callers visit flights in time order.
+const CONGESTION_CACHE_SIZE = 20_000;
+
+const previousDates = new LRUCache({ max: 10, memoMethod: (date) => addDaysToDate(date, -1) });
 
 function createCongestionLookup(index) {
   const cache = new LRUCache({
@@ -19,8 +26,9 @@ function createCongestionLookup(index) {
     },
   });
   return (airport, now) => {
-    const { endsAt } = getBoardInterval(now);
-    return cache.memo(`${airport.iata}${endsAt}`, { context: { airport, now: endsAt } }).congestion;
+    const measuredAt = getMeasurementTime(now);
+    const context = { airport, now: measuredAt };
+    return cache.memo(`${airport.iata}${measuredAt / MS_PER_MINUTE}`, { context }).congestion;
   };
 }
 
@@ -30,7 +38,7 @@ export function createReplay(history) {
   const getCongestion = createCongestionLookup(index);
 
   function findRotationFlights({ registration, serviceDate }, now) {
-    return [addDaysToDate(serviceDate, -1), serviceDate].flatMap((date) =>
+    return [previousDates.memo(serviceDate), serviceDate].flatMap((date) =>
       index.findFlightsByRegistration({ registration, serviceDate: date }, now),
     );
   }

@@ -1,9 +1,10 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from "@chocks/core/time";
 import { createFlight } from "@chocks/server/flights/flightRecord";
+import { TYPICAL_TAXI_OUT_MIN } from "@chocks/server/forecast/inputs/usualTimes";
 
 const AIRCRAFT_ASSIGNMENT_LEAD_MS = MS_PER_DAY;
 // Used only for the phase of a flight whose file has no wheels-off column.
-const ASSUMED_TAXI_OUT_MS = 17 * MS_PER_MINUTE;
+const ASSUMED_TAXI_OUT_MS = TYPICAL_TAXI_OUT_MIN * MS_PER_MINUTE;
 
 function getPastTime(time, now) {
   return time !== null && time <= now ? time : null;

@@ -35,7 +35,8 @@ function addToTally(tally, minutes) {
 }
 
 function addToKeyedTally(tallies, key, minutes) {
-  addToTally((tallies[key] ??= createTally()), minutes);
+  tallies[key] ??= createTally();
+  addToTally(tallies[key], minutes);
 }
 
 /** Returns a gate delay as of `measuredAt`, or null if it is unknown or cannot be late yet. */
@@ -84,9 +85,9 @@ function tallyFlights(flights, now) {
     recentArrivalDelay: createTally(),
     recentTaxiOut: createTally(),
     recentBlockOverrun: createTally(),
-    departureDelayByOperator: {},
-    departureDelayByOrigin: {},
-    blockOverrunByDirection: {},
+    departureDelayByOperator: Object.create(null),
+    departureDelayByOrigin: Object.create(null),
+    blockOverrunByDirection: Object.create(null),
   };
   for (const flight of flights) {
     // History does not record when a cancellation was announced, so later ones are not counted.
@@ -105,7 +106,7 @@ function tallyFlights(flights, now) {
 /**
  * Summarises a board fetched at `now` as tallies of its `departures` and its `arrivals`. The
  * departure delay of the arrivals reveals traffic held at other airports. Returns null if no
- * outcome on the board is known.
+ * outcome on the board is known. The result is stored as JSON.
  */
 export function measureCongestion(board, now) {
   const departures = tallyFlights(board.departures, now);

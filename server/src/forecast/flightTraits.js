@@ -10,6 +10,10 @@ export function getOperatorCode(flight) {
   return flight.operatorCode ?? flight.carrierCode;
 }
 
+export function getServiceYear(flight) {
+  return Number(flight.serviceDate.slice(0, 4));
+}
+
 /** Returns the longitude difference in degrees, the short way around. East is positive. */
 export function getEastwardDeg({ origin, destination }) {
   const differenceDeg = destination.longitude - origin.longitude;

@@ -1,5 +1,5 @@
 import { getMeasurementTime } from "../congestion.js";
-import { getCompassDirection } from "../flightTraits.js";
+import { getCompassDirection, getOperatorCode } from "../flightTraits.js";
 import { getOperatingHour } from "./scheduleInputs.js";
 import { TYPICAL_OVERRUN_MIN } from "./usualTimes.js";
 
@@ -62,7 +62,7 @@ function getTaxiOutExcessMin(congestion, usualTaxiOutMin) {
 }
 
 /** Returns how both airports and the airline are running today, or null without either board. */
-export function readCongestionInputs(facts, keys, statistics) {
+export function readCongestionInputs(facts, usualValues) {
   const { flight, origin, destination, previousLegs, now } = facts;
   const boardSides = [origin.congestion, destination.congestion]
     .filter((congestion) => congestion !== null)
@@ -70,13 +70,14 @@ export function readCongestionInputs(facts, keys, statistics) {
   if (boardSides.length === 0) return null;
 
   const direction = getCompassDirection(flight);
+  const operatorCode = getOperatorCode(flight);
   return {
     measurementHour: getOperatingHour(getMeasurementTime(now), flight.origin),
-    origin: readAirportCongestion(origin.congestion, keys.carrier),
-    destination: readAirportCongestion(destination.congestion, keys.carrier),
+    origin: readAirportCongestion(origin.congestion, operatorCode),
+    destination: readAirportCongestion(destination.congestion, operatorCode),
     networkLateShare: averageLateShare(...boardSides.map((side) => side.arrivalDelay)),
     operatorDelayMin: averageDepartureDelay(
-      ...boardSides.map((side) => side.departureDelayByOperator[keys.carrier]),
+      ...boardSides.map((side) => side.departureDelayByOperator[operatorCode]),
     ),
     inboundOriginDelayMin: averageDepartureDelay(
       ...boardSides.map((side) => side.departureDelayByOrigin[previousLegs[0]?.origin.iata]),
@@ -85,9 +86,6 @@ export function readCongestionInputs(facts, keys, statistics) {
       origin.congestion?.departures.blockOverrunByDirection[direction],
       destination.congestion?.arrivals.blockOverrunByDirection[direction],
     ),
-    taxiOutExcessMin: getTaxiOutExcessMin(
-      origin.congestion,
-      statistics.estimate("taxiOutMin", keys),
-    ),
+    taxiOutExcessMin: getTaxiOutExcessMin(origin.congestion, usualValues.taxiOutMin),
   };
 }

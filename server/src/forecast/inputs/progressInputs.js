@@ -24,18 +24,19 @@ function getLeadMin({ flight, now }) {
   return Math.min(reportedLeadMin, LAST_UNINFORMATIVE_LEAD_MIN);
 }
 
-function projectDelayMin(flight, now, keys, statistics) {
+function projectDelayMin(facts, usualValues) {
+  const { flight, now } = facts;
   if (flight.schedArr === null) {
     const departure = projectDeparture(flight, -Infinity, now);
     return getElapsedMin(flight.schedDep, departure) + TYPICAL_OVERRUN_MIN;
   }
-  const context = { keys, aircraftReadyAt: -Infinity, now, statistics };
+  const context = { facts, usualValues, aircraftReadyAt: -Infinity };
   return getElapsedMin(flight.schedArr, projectUsualArrival(flight, context));
 }
 
 /** `projectedDelayMin` is the arrival delay implied by the flight's own progress alone. */
-export function readProgressInputs(facts, keys, statistics) {
-  const { flight, now } = facts;
+export function readProgressInputs(facts, usualValues) {
+  const { flight } = facts;
   const stage = getStage(flight);
   const isAtGate = stage === STAGE.atGate;
   // History has no posted estimates. At the gate the rules apply them; afterwards the projection does.
@@ -43,7 +44,7 @@ export function readProgressInputs(facts, keys, statistics) {
   return {
     stage,
     leadMin: isAtGate ? getLeadMin(facts) : null,
-    overrunMin: estimateOverrunMin(flight, keys, statistics),
-    projectedDelayMin: projectDelayMin(projectedFlight, now, keys, statistics),
+    overrunMin: estimateOverrunMin(flight, usualValues),
+    projectedDelayMin: projectDelayMin({ ...facts, flight: projectedFlight }, usualValues),
   };
 }

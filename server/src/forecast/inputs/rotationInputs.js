@@ -4,7 +4,6 @@ import { hasArrived, hasLeftGate } from "../../flights/flightProgress.js";
 import { hasFreshLiveReport } from "../../flights/flightRecord.js";
 import { getMinTurnMin } from "../../operations/minimumTurn.js";
 import { getElapsedMin } from "../flightTraits.js";
-import { getFlightKeys } from "../statistics/definitions.js";
 import { projectUsualArrival } from "./usualTimes.js";
 
 const MAX_PREVIOUS_LEG_COUNT = 5;
@@ -12,8 +11,8 @@ const MAX_PREVIOUS_LEG_COUNT = 5;
 const TYPICAL_TURN_EXCESS_MIN = 12;
 const NO_PENDING_DEPARTURE_MIN = -720;
 
-function estimateTurnMin(keys, minTurnMin, statistics) {
-  return minTurnMin + (statistics.estimate("turnExcessMin", keys) ?? TYPICAL_TURN_EXCESS_MIN);
+function estimateTurnMin(usualValues, minTurnMin) {
+  return minTurnMin + (usualValues.turnExcessMin ?? TYPICAL_TURN_EXCESS_MIN);
 }
 
 /** Returns the gate arrival of `legs[0]` after the legs that precede it, or null if unknown. */
@@ -22,14 +21,14 @@ function projectChainArrival(legs, context) {
   if (leg === undefined) return null;
   if (leg.actArr !== null) return leg.actArr;
 
-  const { now, minTurnMin, statistics } = context;
-  const keys = getFlightKeys(leg);
+  const { facts, minTurnMin, statistics } = context;
+  const usualValues = statistics.getUsualValues(leg);
   const previousArrival = hasLeftGate(leg) ? null : projectChainArrival(earlierLegs, context);
   const aircraftReadyAt =
     previousArrival === null
       ? -Infinity
-      : previousArrival + estimateTurnMin(keys, minTurnMin, statistics) * MS_PER_MINUTE;
-  return projectUsualArrival(leg, { keys, aircraftReadyAt, now, statistics });
+      : previousArrival + estimateTurnMin(usualValues, minTurnMin) * MS_PER_MINUTE;
+  return projectUsualArrival(leg, { facts, usualValues, aircraftReadyAt });
 }
 
 /** Returns the legs, latest first, that follow the last one known to have left. */
@@ -55,12 +54,12 @@ function getOverdueMin(nextLeg, now) {
 }
 
 /** Returns the inbound and turn inputs, or null without an inbound or once the flight has left. */
-export function readRotationInputs(facts, keys, statistics) {
+export function readRotationInputs(facts, usualValues, statistics) {
   const { flight, now } = facts;
   const legs = facts.previousLegs.slice(0, MAX_PREVIOUS_LEG_COUNT);
   if (legs.length === 0 || hasLeftGate(flight)) return null;
   const minTurnMin = getMinTurnMin(facts);
-  const inboundArrival = projectChainArrival(legs, { now, minTurnMin, statistics });
+  const inboundArrival = projectChainArrival(legs, { facts, minTurnMin, statistics });
   if (inboundArrival === null) return null;
 
   const [inbound] = legs;
@@ -71,9 +70,9 @@ export function readRotationInputs(facts, keys, statistics) {
     legCount: legs.length,
     plannedTurnMin: getElapsedMin(scheduledArrival, flight.schedDep),
     predictedTurnMin: getElapsedMin(inboundArrival, flight.schedDep),
-    usualTurnMin: estimateTurnMin(keys, minTurnMin, statistics),
+    usualTurnMin: estimateTurnMin(usualValues, minTurnMin),
     inboundDelayMin: getElapsedMin(scheduledArrival, inboundArrival),
-    inboundGateDelayMin: statistics.estimate("gateDelayMin", getFlightKeys(inbound)),
+    inboundGateDelayMin: statistics.getUsualValues(inbound).gateDelayMin,
     remainingEventCount: overdueMin === null ? null : countRemainingEvents(inbound, pendingLegs),
     overdueMin,
   };

@@ -2,7 +2,7 @@
 // indexed by one of the keys below. A term's number is its prior count: the number of flights
 // at which its mean gets half weight. A prior count of 0 marks a term without which the sum is unknown.
 import { getLocalMinuteOfDay } from "../../reference/localTime.js";
-import { getOperatorCode } from "../flightTraits.js";
+import { getOperatorCode, getServiceYear } from "../flightTraits.js";
 
 const TIME_BAND_MIN = 180;
 
@@ -50,6 +50,23 @@ function getTimeBand(time, { timeZone }) {
   return time === null ? null : Math.floor(getLocalMinuteOfDay(time, timeZone) / TIME_BAND_MIN);
 }
 
+/** Returns every property of `flight` that a statistic depends on. */
+export function getServiceProfile(flight) {
+  return {
+    year: getServiceYear(flight),
+    month: Number(flight.serviceDate.slice(5, 7)),
+    carrierCode: getOperatorCode(flight),
+    originIata: flight.origin.iata,
+    destinationIata: flight.destination.iata,
+    departureBand: getTimeBand(flight.schedDep, flight.origin),
+    arrivalBand: getTimeBand(flight.schedArr, flight.destination),
+  };
+}
+
+export function getProfileId(profile) {
+  return Object.values(profile).join();
+}
+
 export function getMonthlyKeys({ year, month, carrierCode, airportIata }) {
   return {
     year,
@@ -62,22 +79,19 @@ export function getMonthlyKeys({ year, month, carrierCode, airportIata }) {
   };
 }
 
-export function getFlightKeys(flight) {
-  const carrier = getOperatorCode(flight);
-  const origin = flight.origin.iata;
-  const destination = flight.destination.iata;
-  const departureBand = getTimeBand(flight.schedDep, flight.origin);
+export function getFlightKeys(profile) {
+  const { year, carrierCode, originIata, destinationIata, departureBand, arrivalBand } = profile;
   return {
-    year: Number(flight.serviceDate.slice(0, 4)),
-    carrier,
-    origin,
-    route: `${origin} ${destination}`,
-    carrierOrigin: `${carrier} ${origin}`,
-    carrierDestination: `${carrier} ${destination}`,
-    carrierRoute: `${carrier} ${origin} ${destination}`,
-    carrierTime: `${carrier} ${departureBand}`,
-    originTime: `${origin} ${departureBand}`,
-    destinationTime: `${destination} ${getTimeBand(flight.schedArr, flight.destination)}`,
-    carrierOriginTime: `${carrier} ${origin} ${departureBand}`,
+    year,
+    carrier: carrierCode,
+    origin: originIata,
+    route: `${originIata} ${destinationIata}`,
+    carrierOrigin: `${carrierCode} ${originIata}`,
+    carrierDestination: `${carrierCode} ${destinationIata}`,
+    carrierRoute: `${carrierCode} ${originIata} ${destinationIata}`,
+    carrierTime: `${carrierCode} ${departureBand}`,
+    originTime: `${originIata} ${departureBand}`,
+    destinationTime: `${destinationIata} ${arrivalBand}`,
+    carrierOriginTime: `${carrierCode} ${originIata} ${departureBand}`,
   };
 }
