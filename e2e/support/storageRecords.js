@@ -11,7 +11,7 @@ function buildFlightRecords({ id, report, changes = [], alertsOn = true }) {
     lastFetchedAt: snapshot.fetchedAt,
   };
   return [
-    [`flights/${id}`, { flight, leg, notFoundAt: null }],
+    [`flights/${id}`, { flight, leg, lastResponseAt: null }],
     [`reports/${id}`, report],
     [`timelines/${id}`, { baseline: createBaseline(report), changes, nextId: changes.length + 1 }],
   ];

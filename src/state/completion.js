@@ -22,11 +22,10 @@ function getSnapshot({ leg, report }) {
  * A cached snapshot may predate a long delay. So unless its status is final, a flight completes
  * only after the server has responded once more past the completion time.
  */
-export function isFlightCompleted({ flight, leg, notFoundAt, report }, now) {
+export function isFlightCompleted({ leg, lastResponseAt, report }, now) {
   const snapshot = getSnapshot({ leg, report });
   if (!isCompleted(snapshot, now)) return false;
   if (FINAL_STATUSES.includes(snapshot.status)) return true;
-  const lastResponseAt = notFoundAt ?? flight.lastFetchedAt;
   return lastResponseAt !== null && isCompleted(snapshot, Date.parse(lastResponseAt));
 }
 

@@ -1,18 +1,15 @@
+import { isOlderReport } from "./reportAge";
 import { selectEntry } from "./selectors";
 import { reportNotFound, reportReceived } from "./slices/flights";
 
 /** The server responds with these codes once it no longer serves a leg. */
 export const UNKNOWN_LEG_ERROR_CODES = ["flight_not_found", "date_out_of_range"];
 
-function getFetchTime(report) {
-  return Date.parse(report.snapshot.fetchedAt);
-}
-
 function storeReport(store, flightId, report) {
   const entry = selectEntry(store.getState(), flightId);
   if (entry === null) return;
   // Server processes cache separately, so a later response can carry older data.
-  if (entry.report !== null && getFetchTime(report) < getFetchTime(entry.report)) return;
+  if (entry.report !== null && isOlderReport(report, entry.report)) return;
   store.dispatch(reportReceived({ flightId, report, receivedAt: new Date().toISOString() }));
 }
 

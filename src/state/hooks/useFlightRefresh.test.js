@@ -15,7 +15,7 @@ const cachedReport = buildReport();
 
 function useFirstFlight() {
   const [entry] = useSavedFlights();
-  return { report: entry?.report, ...useFlightRefresh(entry?.flight.id) };
+  return { ...entry, ...useFlightRefresh(entry?.flight.id) };
 }
 
 async function startWithFlight() {
@@ -106,6 +106,22 @@ test("a report with older data does not overwrite the cached report", async () =
   const { result, refreshWith } = await startWithFlight();
   await refreshWith(async () => buildReport({ snapshot: { fetchedAt: "2027-01-07T19:55:00Z" } }));
   expect(result.current.report).toEqual(cachedReport);
+});
+
+test("an older forecast on the same status does not overwrite the cached report", async () => {
+  const { result, refreshWith } = await startWithFlight();
+  await refreshWith(async () =>
+    buildReport({ prediction: { generatedAt: "2027-01-07T20:10:00Z" } }),
+  );
+  await refreshWith(async () => cachedReport);
+  expect(result.current.report.prediction.generatedAt).toBe("2027-01-07T20:10:00Z");
+});
+
+test("a report that the server could not renew keeps its age", async () => {
+  const { result, refreshWith } = await startWithFlight();
+  jest.setSystemTime(Date.parse("2027-01-07T21:30:00Z"));
+  await refreshWith(async () => cachedReport);
+  expect(result.current.flight.lastFetchedAt).toBe("2027-01-07T20:00:00.000Z");
 });
 
 test("a slow response does not restore a deleted flight", async () => {

@@ -1,6 +1,8 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { randomUUID } from "expo-crypto";
 
+import { getUpdateTime } from "../reportAge";
+
 function createTrackedFlight(leg) {
   const { carrierCode, flightNumber, serviceDate, legId, originIata, destIata } = leg;
   return {
@@ -17,13 +19,15 @@ function createTrackedFlight(leg) {
   };
 }
 
-/** `{ flight, leg, notFoundAt }` by flight id. */
+/** `{ flight, leg, lastResponseAt }` by flight id. */
 export const flightsSlice = createSlice({
   name: "flights",
   initialState: {},
   reducers: {
     flightSaved: {
-      prepare: (leg) => ({ payload: { flight: createTrackedFlight(leg), leg, notFoundAt: null } }),
+      prepare: (leg) => ({
+        payload: { flight: createTrackedFlight(leg), leg, lastResponseAt: null },
+      }),
       reducer(flights, { payload }) {
         flights[payload.flight.id] = payload;
       },
@@ -31,12 +35,12 @@ export const flightsSlice = createSlice({
     alertsToggled(flights, { payload: { flightId, alertsOn } }) {
       if (flights[flightId]) flights[flightId].flight.alertsOn = alertsOn;
     },
-    reportReceived(flights, { payload: { flightId, receivedAt } }) {
-      flights[flightId].flight.lastFetchedAt = receivedAt;
-      flights[flightId].notFoundAt = null;
+    reportReceived(flights, { payload: { flightId, report, receivedAt } }) {
+      flights[flightId].flight.lastFetchedAt = new Date(getUpdateTime(report)).toISOString();
+      flights[flightId].lastResponseAt = receivedAt;
     },
     reportNotFound(flights, { payload: { flightId, receivedAt } }) {
-      if (flights[flightId]) flights[flightId].notFoundAt = receivedAt;
+      if (flights[flightId]) flights[flightId].lastResponseAt = receivedAt;
     },
     flightDeleted: deleteFlightRecord,
     allDataCleared: {

@@ -30,7 +30,7 @@ const RECORD_SCHEMAS = {
   flights: z.object({
     flight: trackedFlightSchema,
     leg: legSchema,
-    notFoundAt: isoTimeSchema.nullable(),
+    lastResponseAt: isoTimeSchema.nullable(),
   }),
   reports: reportSchema,
   timelines: z.object({
