@@ -20,7 +20,7 @@ export class AppPage {
     this.standInServer = standInServer;
     this.rows = page.getByRole("button", { name: /^[A-Z\d]{2,3} \d{1,4}[A-Z]?, / });
     this.notifications = page.getByRole("button", { name: /^Chocks notification: / });
-    this.offlineBanner = page.getByText(/^You're offline/).filter({ visible: true });
+    this.offlineBanner = this.getText(/^You're offline/);
   }
 
   /**
@@ -35,13 +35,21 @@ export class AppPage {
       const { id = `flight-${index}`, changes, alertsOn } = flight;
       return { id, legId: report.leg.legId, report, changes, alertsOn };
     });
-    const { apiUrl, controlUrl } = this.standInServer;
     await this.page.addInitScript(initializePage, {
-      settings: { apiUrl, controlUrl, ...settings },
+      settings: { apiUrl: this.standInServer.apiUrl, controlUrl: null, ...settings },
       storageItems: buildStorageItems({ flights: savedFlights, preferences }),
     });
     await this.page.goto(path);
     return savedFlights;
+  }
+
+  /** Loads My Flights with one saved flight, and returns that flight once it has been refreshed. */
+  async openList(flight, options) {
+    const launchResponse = this.page.waitForResponse(`${this.standInServer.apiUrl}/flights/*`);
+    const [savedFlight] = await this.open({ ...options, flights: [flight] });
+    await (await launchResponse).finished();
+    await expect(this.rows).toHaveCount(1);
+    return savedFlight;
   }
 
   /** Loads the app on the Flight Detail screen of one saved flight, and returns that flight. */
@@ -58,6 +66,11 @@ export class AppPage {
 
   getCard(name) {
     return this.page.getByRole("region", { name, exact: true });
+  }
+
+  /** Screens below the current one stay in the document, so hidden matches are excluded. */
+  getText(text) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
   getRow(flightCode) {
@@ -110,8 +123,17 @@ export class AppPage {
     return this.page.evaluate((payload) => globalThis.localPushChannel.emitAlert(payload), alert);
   }
 
-  async listStorageKeys(prefix) {
-    const keys = await this.page.evaluate(() => Object.keys(localStorage));
-    return keys.filter((key) => key.startsWith(prefix));
+  /** Delivers the alerts that the stand-in has for this device's push token. */
+  async deliverAlerts() {
+    const pushToken = await this.page.evaluate(() => globalThis.localPushChannel.getToken());
+    for (const alert of this.standInApi.drainAlerts(pushToken)) await this.emitAlert(alert);
+  }
+
+  /** Reloads the page once a storage key that starts with `keyPrefix` has been written. */
+  async restartAfterWrite(keyPrefix) {
+    await expect
+      .poll(() => this.page.evaluate(() => Object.keys(localStorage)))
+      .toContainEqual(expect.stringContaining(keyPrefix));
+    await this.page.goto("/");
   }
 }

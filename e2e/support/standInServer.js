@@ -36,10 +36,7 @@ export async function startStandInServer(api) {
   await server.register(cors, { methods: ["GET", "HEAD", "PUT", "DELETE"] });
   server.setErrorHandler(sendError);
   registerApiRoutes(server, api);
-  server.get("/control/alerts", async ({ query }) => ({
-    alerts: api.drainAlerts(query.pushToken),
-  }));
 
   const apiUrl = await server.listen({ host: "127.0.0.1", port: 0 });
-  return { apiUrl, controlUrl: `${apiUrl}/control`, close: () => server.close() };
+  return { apiUrl, close: () => server.close() };
 }
