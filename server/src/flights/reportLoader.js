@@ -5,8 +5,8 @@ import { assembleFacts } from "./assembleFacts.js";
 import { buildReport } from "./buildReport.js";
 import { getRetryDelayMs, isInLiveWindow } from "./freshness.js";
 
-// With the minimum input timeout and the follow-up requests, a report takes at most 2.7 s.
-const SOURCE_TIMEOUT_MS = 1900;
+// With the minimum input timeout and the follow-up requests, a report waits at most 2.5 s.
+const SOURCE_TIMEOUT_MS = 1700;
 const MIN_INPUT_TIMEOUT_MS = 300;
 // The forecast depends on the time and on airport data, so it ages faster than a distant status.
 const REPORT_MAX_AGE_MS = 5 * MS_PER_MINUTE;
