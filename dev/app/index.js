@@ -11,7 +11,7 @@ const api = settings.apiUrl ? createApiClient(settings.apiUrl) : createStandInAp
 const push = settings.hasPushChannel ? createLocalPushChannel(settings) : null;
 const App = createApp({ api, push });
 
-// Lets browser tests and the debugger console emit alerts and change the permission or token.
+// Lets browser tests and the debugger console emit alerts.
 globalThis.localPushChannel = push;
 
 function DevelopmentApp() {

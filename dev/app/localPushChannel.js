@@ -9,19 +9,15 @@ function addHandler(handlers, handler) {
   return () => handlers.delete(handler);
 }
 
-async function rotateToken() {
-  const token = `local-${randomUUID()}`;
+async function loadOrCreateToken() {
+  const token = (await AsyncStorage.getItem(TOKEN_STORAGE_KEY)) ?? `local-${randomUUID()}`;
   await AsyncStorage.setItem(TOKEN_STORAGE_KEY, token);
   return token;
 }
 
-async function getToken() {
-  return (await AsyncStorage.getItem(TOKEN_STORAGE_KEY)) ?? rotateToken();
-}
-
-async function fetchQueuedAlerts(controlUrl) {
+async function fetchQueuedAlerts(alertsUrl) {
   try {
-    const response = await fetch(`${controlUrl}/alerts?pushToken=${await getToken()}`);
+    const response = await fetch(alertsUrl);
     return response.ok ? (await response.json()).alerts : [];
   } catch {
     // The alerts stay queued while the device is offline or the server restarts.
@@ -29,10 +25,10 @@ async function fetchQueuedAlerts(controlUrl) {
   }
 }
 
-function schedulePoll(controlUrl, emitAlert) {
+function schedulePoll(alertsUrl, emitAlert) {
   setTimeout(async () => {
-    for (const alert of await fetchQueuedAlerts(controlUrl)) await emitAlert(alert);
-    schedulePoll(controlUrl, emitAlert);
+    for (const alert of await fetchQueuedAlerts(alertsUrl)) await emitAlert(alert);
+    schedulePoll(alertsUrl, emitAlert);
   }, POLL_INTERVAL_MS);
 }
 
@@ -63,14 +59,19 @@ export function createLocalPushChannel({ controlUrl, promptResult, ...initialSta
     return isShown;
   }
 
-  if (controlUrl) schedulePoll(controlUrl, emitAlert);
+  const tokenPromise = loadOrCreateToken();
+  if (controlUrl) {
+    tokenPromise.then((token) =>
+      schedulePoll(`${controlUrl}/alerts?pushToken=${token}`, emitAlert),
+    );
+  }
 
   return {
     async requestPermission({ shouldPrompt }) {
       if (shouldPrompt && permission === "undetermined") permission = promptResult;
       return permission;
     },
-    getToken,
+    getToken: () => tokenPromise,
     onReceive: (handler) => addHandler(receiveHandlers, handler),
     onTap(handler) {
       if (launchAlert) handler(launchAlert);
@@ -80,11 +81,7 @@ export function createLocalPushChannel({ controlUrl, promptResult, ...initialSta
 
     // The remaining functions stand in for the operating system.
     emitAlert,
-    rotateToken,
     dismissNotification,
-    setPermission(nextPermission) {
-      permission = nextPermission;
-    },
     getNotifications: () => notifications,
     subscribeToNotifications: (listener) => addHandler(notificationListeners, listener),
     tapNotification(alert) {
