@@ -7,6 +7,18 @@ const CORRECTED_ZONE_NAMES = {
   "Vermillion Bay": "America/Winnipeg",
 };
 const CORRECTED_ZONES_BY_IATA = { PSC: "America/Los_Angeles" };
+// US cities that OpenFlights misspells or lacks. The flight feed's own city name takes precedence.
+const CORRECTED_CITIES_BY_IATA = {
+  AGS: "Augusta",
+  CWA: "Wausau",
+  GUM: "Guam",
+  JAC: "Jackson Hole",
+  MFE: "McAllen",
+  MGM: "Montgomery",
+  RDU: "Raleigh-Durham",
+  TRI: "Bristol",
+  XWA: "Williston",
+};
 
 async function loadAirports() {
   const citiesByIata = new Map(openFlights.airports.map(({ iata, city }) => [iata, city]));
@@ -17,7 +29,7 @@ async function loadAirports() {
       iata: row.iata,
       icao: row.icao || null,
       name: row.airport,
-      city: citiesByIata.get(row.iata) || null,
+      city: CORRECTED_CITIES_BY_IATA[row.iata] || citiesByIata.get(row.iata) || null,
       countryCode: row.country_code,
       timeZone: CORRECTED_ZONES_BY_IATA[row.iata] ?? CORRECTED_ZONE_NAMES[row.time] ?? row.time,
       latitude: row.latitude,
