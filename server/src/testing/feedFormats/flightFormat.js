@@ -1,6 +1,7 @@
 // Encodes server records in the flight feed's format: the inverse of sources/flights.
 import { formatFlightCode } from "@chocks/core/flightCode";
 
+import { hasLiveData } from "../../flights/flightRecord.js";
 import { formatLocalTime } from "../../reference/localTime.js";
 import { OPERATOR_CODE_BY_CALLSIGN_PREFIX } from "../../sources/flights/findOperatorCode.js";
 
@@ -48,7 +49,7 @@ function encodeMovement({ airport, scheduled, revised, runway, terminal, gate, i
 }
 
 export function encodeFlight(flight) {
-  const isLive = flight.liveUpdatedAt !== null;
+  const isLive = hasLiveData(flight);
   const callsignPrefix = CALLSIGN_PREFIX_BY_OPERATOR_CODE.get(flight.operatorCode);
   return {
     departure: encodeMovement({
@@ -69,7 +70,7 @@ export function encodeFlight(flight) {
       gate: flight.arrGate,
       isLive,
     }),
-    lastUpdatedUtc: encodeUtcTime(flight.liveUpdatedAt ?? 0),
+    lastUpdatedUtc: encodeUtcTime(flight.liveUpdatedAt ?? flight.actArr ?? 0),
     number: formatFlightCode(flight),
     callSign: callsignPrefix && `${callsignPrefix}${flight.flightNumber}`,
     status: FEED_STATUS_BY_PHASE[flight.phase] ?? "Unknown",
