@@ -12,6 +12,7 @@ import { IconButton } from "../components/ui/IconButton";
 import { Notice } from "../components/ui/Notice";
 import { PullToRefresh } from "../components/ui/PullToRefresh";
 import { Screen, ScreenBody } from "../components/ui/Screen";
+import { formatCityPair } from "../format/route";
 import { joinDetails } from "../format/text";
 import { formatLastUpdate } from "../format/times";
 import { playRefreshHaptic } from "../haptics";
@@ -31,7 +32,13 @@ function FlightHeading({ entry: { flight, leg, isCompleted }, isRefreshing, onRe
 
   return (
     <View>
-      <RouteTitle leg={leg} accessible role="heading" aria-level={1} />
+      <RouteTitle
+        leg={leg}
+        accessible
+        role="heading"
+        aria-level={1}
+        aria-label={formatCityPair(leg)}
+      />
       <View className="-mt-1 -mr-3 -mb-2 min-h-target flex-row items-center">
         <AppText variant="caption" className="flex-1 py-2">
           {joinDetails([leg.airlineName, isCompleted && "Completed", lastUpdate])}

@@ -1,3 +1,5 @@
+import { useDeferredValue } from "react";
+
 import { CardErrorBoundary } from "../ErrorBoundaries";
 import { AircraftCard } from "./AircraftCard";
 import { ChangesCard } from "./ChangesCard";
@@ -19,11 +21,16 @@ const ALL_CARDS = {
   ChangesCard,
 };
 const CANCELLED_FLIGHT_CARDS = { StatusCard, SummaryCard };
+const INITIAL_CARD_COUNT = 2;
 
 /** The cards of Flight Detail, in order, for an `entry` that has a report. */
 export function ReportCards({ entry: { flight, report, changes } }) {
   const cards = report.snapshot.status === "cancelled" ? CANCELLED_FLIGHT_CARDS : ALL_CARDS;
-  return Object.entries(cards).map(([name, ReportCard]) => (
+  // The cards below the viewport render after the first paint, so the screen opens sooner.
+  const maxCardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
+  const visibleCards = Object.entries(cards).slice(0, maxCardCount);
+
+  return visibleCards.map(([name, ReportCard]) => (
     <CardErrorBoundary key={name} resetKey={report}>
       <ReportCard report={report} flightId={flight.id} changes={changes} />
     </CardErrorBoundary>
