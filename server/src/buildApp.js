@@ -42,6 +42,12 @@ async function registerPlugins(app, config) {
   await app.register(rateLimit, {
     max: config.requestsPerMinute,
     cache: RATE_LIMIT_CLIENT_COUNT,
+    // Only a 429 carries these headers.
+    addHeadersOnExceeding: {
+      "x-ratelimit-limit": false,
+      "x-ratelimit-remaining": false,
+      "x-ratelimit-reset": false,
+    },
     errorResponseBuilder: (_request, { max, after }) =>
       new ApiError("rate_limited", `The limit is ${max} requests a minute. Retry in ${after}.`),
   });
@@ -59,6 +65,8 @@ export async function buildApp({ config, logger, ...services }) {
     loggerInstance: logger,
     // Fastify's request log holds the client address and the URL, which can contain a device key.
     logController: new LogController({ disableRequestLogging: true }),
+    // A request logs at most one line, so it needs no request id or logger of its own.
+    childLoggerFactory: (parentLogger) => parentLogger,
     trustProxy: config.trustedProxy ?? false,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -72,6 +80,10 @@ export async function buildApp({ config, logger, ...services }) {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.addHook("onRequest", setDefaultHeaders);
+  // A connection that is busy at shutdown would otherwise stay open for the keep-alive timeout.
+  app.addHook("preClose", async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   await registerPlugins(app, config);
 
   app.setNotFoundHandler({ preHandler: app.rateLimit() }, handleNotFound);

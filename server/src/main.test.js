@@ -5,12 +5,12 @@ import { trackRecordSchema } from "@chocks/core/apiSchemas";
 
 import { startDatabaseProxy } from "./testing/databaseProxy.js";
 import { startRelayServer } from "./testing/relayServer.js";
-import { addWatch, startTestDeployment } from "./testing/testDeployment.js";
+import { startTestDeployment } from "./testing/testDeployment.js";
 import { waitUntil } from "./testing/waitUntil.js";
 
 let deployment, server;
 before(async () => {
-  deployment = await startTestDeployment({ legCount: 2 });
+  deployment = await startTestDeployment({ legCount: 1 });
   server = await deployment.startProcess();
 });
 after(() => deployment.close());
@@ -44,11 +44,13 @@ it("finishes the request in progress on SIGTERM, then exits with 0", async (cont
   const relay = await startRelayServer(() => 200);
   context.after(relay.close);
   const stoppingServer = await deployment.startProcess({ PUSH_RELAY_URL: relay.url });
-  const [watchedLeg, requestedLeg] = deployment.legs;
-  await addWatch(stoppingServer, watchedLeg.legId);
+  const [leg] = deployment.legs;
+  let exitCode;
+  leg.beforeFetch = () => {
+    exitCode = stoppingServer.stop("SIGTERM");
+    return waitUntil(() => stoppingServer.logLines.join("").includes("Shutting down"));
+  };
 
-  const response = fetch(`${stoppingServer.url}/flights/${requestedLeg.legId}`);
-  await waitUntil(() => requestedLeg.fetchCount > 0);
-  const exitCode = await stoppingServer.stop("SIGTERM");
-  assert.deepEqual([(await response).status, exitCode], [200, 0]);
+  const response = await fetch(`${stoppingServer.url}/flights/${leg.legId}`);
+  assert.deepEqual([response.status, await exitCode], [200, 0]);
 });

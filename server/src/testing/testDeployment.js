@@ -27,7 +27,7 @@ function buildLeg(records, index) {
     actDep: records.inbound.schedDep,
     liveUpdatedAt: flight.liveUpdatedAt,
   };
-  return { legId: getLegId(flight), flight, inbound, fetchCount: 0 };
+  return { legId: getLegId(flight), flight, inbound };
 }
 
 function createLegSources(records, legs) {
@@ -39,7 +39,7 @@ function createLegSources(records, legs) {
     async fetchFlightsByNumber(query) {
       const leg = legsByCode.get(formatFlightCode(query));
       if (!leg) return [];
-      leg.fetchCount += 1;
+      await leg.beforeFetch?.();
       return [leg.flight];
     },
     async fetchFlightsByRegistration({ registration, serviceDate }) {
@@ -52,7 +52,8 @@ function createLegSources(records, legs) {
 
 /**
  * Starts a database and loopback feeds that serve `legCount` legs, for production server processes.
- * Editing `legs[index].flight` changes what the feed serves.
+ * Editing `legs[index].flight` changes what the feed serves. The feed awaits a leg's optional
+ * `beforeFetch()` on each status request.
  */
 export async function startTestDeployment({ legCount }) {
   const records = buildSampleRecords(Date.now());
