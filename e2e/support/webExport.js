@@ -9,19 +9,30 @@ import { promisify } from "node:util";
 import sirv from "sirv";
 
 const REPOSITORY_ROOT = new URL("../..", import.meta.url);
+const COMMAND_ENV = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
-/** Runs `expo export` on `projectDirectory` and returns the temporary output directory. */
-export async function exportApp({ projectDirectory, platform, env = {} }) {
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), "chocks-export-"));
-  await promisify(execFile)(
-    "npx",
-    ["expo", "export", "--platform", platform, "--output-dir", outputDirectory, projectDirectory],
-    {
-      cwd: REPOSITORY_ROOT,
-      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
-    },
-  );
-  return outputDirectory;
+function runCommand(command, commandArguments, env = {}) {
+  const options = { cwd: REPOSITORY_ROOT, env: { ...COMMAND_ENV, ...env } };
+  return promisify(execFile)(command, commandArguments, options);
+}
+
+function createOutputDirectory() {
+  return mkdtemp(path.join(tmpdir(), "chocks-export-"));
+}
+
+/** Exports the dev entry for the web, and returns the temporary output directory. */
+export async function exportDevEntry() {
+  const directory = await createOutputDirectory();
+  await runCommand("npx", ["expo", "export", "-p", "web", "--output-dir", directory, "dev"]);
+  return directory;
+}
+
+/** Runs `npm run build`, and returns the temporary output directory. */
+export async function buildRelease(apiUrl) {
+  const directory = await createOutputDirectory();
+  const env = { EXPO_PUBLIC_API_URL: apiUrl };
+  await runCommand("npm", ["run", "build", "--", "--output-dir", directory], env);
+  return directory;
 }
 
 /** Serves a web export as a single-page app on an ephemeral loopback port. */
