@@ -55,6 +55,15 @@ test.describe("at 320 points wide", () => {
   }
 });
 
+test("the overflow check detects text that cannot wrap", async ({ page, app }) => {
+  await app.open();
+  const message = app.getText(/^Add one to see its odds/);
+
+  await message.evaluate((element) => element.style.setProperty("white-space", "nowrap"));
+
+  expect(await page.evaluate(findOverflowingTexts)).toEqual([await message.textContent()]);
+});
+
 test("a wide window shows the app as a centred column", async ({ page, app }) => {
   await page.setViewportSize({ width: 1280, height: 800 });
 

@@ -15,7 +15,7 @@ async function openDetail({ app }, scenarioName, options) {
     path: "/flights/flight-0",
     ...options,
   });
-  await expect(app.getCard("Status")).toBeVisible();
+  await expect(app.getCard("Summary")).toBeVisible();
   return flight;
 }
 

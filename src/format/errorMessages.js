@@ -20,7 +20,7 @@ const MESSAGE_BY_ERROR_CODE = {
   },
   storage_read_failed: {
     title: "Your saved flights couldn't be opened",
-    detail: "Close Chocks and open it again. Changes that you make until then won't be kept.",
+    detail: "Nothing is lost. Close Chocks and open it again.",
   },
   storage_write_failed: {
     title: "Your latest changes aren't saved",

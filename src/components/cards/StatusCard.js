@@ -2,6 +2,7 @@ import { getCurrentDelayMin, isLate } from "@chocks/core/status";
 
 import { describeDiversion } from "../../format/route";
 import { formatSignedNumber } from "../../format/status";
+import { UNKNOWN } from "../../format/text";
 import { useClockOptions } from "../../hooks/useClockOptions";
 import { StatusChip } from "../StatusChip";
 import { AppText } from "../ui/AppText";
@@ -10,20 +11,26 @@ import { SplitRow } from "../ui/SplitRow";
 import { ArrivalWindow } from "./ArrivalWindow";
 import { FlightTimes } from "./FlightTimes";
 
+function CurrentDelay({ snapshot }) {
+  if (snapshot.status === "cancelled" || snapshot.status === "diverted") return null;
+  const delayMin = getCurrentDelayMin(snapshot);
+  if (delayMin === null) return <AppText variant="caption">Delay: {UNKNOWN}</AppText>;
+  return (
+    <AppText variant="code" tone={isLate(delayMin) ? "watch" : "muted"}>
+      {delayMin === 0 ? "No delay" : `${formatSignedNumber(delayMin)} min`}
+    </AppText>
+  );
+}
+
 export function StatusCard({ report }) {
   const { leg, snapshot } = report;
   const clockOptions = useClockOptions(leg.serviceDate);
-  const delayMin = getCurrentDelayMin(snapshot);
 
   return (
     <Card role="region" aria-label="Status">
       <SplitRow accessible>
         <StatusChip flightState={snapshot} />
-        {delayMin !== null && (
-          <AppText variant="code" tone={isLate(delayMin) ? "watch" : "muted"}>
-            {delayMin === 0 ? "No delay" : `${formatSignedNumber(delayMin)} min`}
-          </AppText>
-        )}
+        <CurrentDelay snapshot={snapshot} />
       </SplitRow>
       {snapshot.status === "diverted" && (
         <AppText variant="heading">{describeDiversion(snapshot)}</AppText>
