@@ -22,7 +22,8 @@ async function attemptDelivery({ legId, alert, watch, push }) {
     return { alert, watch, outcome };
   } catch (error) {
     // A channel's error message could quote the token, so only the code is kept for the log.
-    return { alert, watch, outcome: "failed", errorCode: error.code ?? error.name };
+    const errorCode = typeof error.code === "string" ? error.code : error.name;
+    return { alert, watch, outcome: "failed", errorCode };
   }
 }
 

@@ -3,13 +3,23 @@
 
 export const REFRESH_TASK = "refresh_leg";
 export const DELIVERY_TASK = "deliver_alerts";
+// The lowest number runs first, so a backlog of refreshes cannot delay an alert.
+const PRIORITY_BY_TASK = { [DELIVERY_TASK]: 0, [REFRESH_TASK]: 1 };
 
 async function addJob(client, { taskName, payload, delayMs, keyMode = "replace" }) {
   await client.query(
     `SELECT FROM graphile_worker.add_job(
-       $1, $2, job_key := $3, job_key_mode := $4, run_at := clock_timestamp() + $5 * interval '1 ms'
+       $1, $2, job_key := $3, job_key_mode := $4, priority := $5,
+       run_at := clock_timestamp() + $6 * interval '1 ms'
      )`,
-    [taskName, payload, `${taskName}:${payload.legId}`, keyMode, delayMs],
+    [
+      taskName,
+      payload,
+      `${taskName}:${payload.legId}`,
+      keyMode,
+      PRIORITY_BY_TASK[taskName],
+      delayMs,
+    ],
   );
 }
 

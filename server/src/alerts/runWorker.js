@@ -4,14 +4,15 @@ import { run } from "graphile-worker";
 
 import { createQueueLogger } from "../database/queueLogger.js";
 
+const CONCURRENT_JOB_COUNT = 16;
 const POLL_INTERVAL_MS = 500;
-const RESULT_BATCH_DELAY_MS = 10;
+const RESULT_BATCH_DELAY_MS = 100;
 
 /** Runs the jobs of `taskList` until `signal` aborts or a database outage stops the runner. */
-export async function runWorker({ taskList, concurrency, pool, logger, signal }) {
+export async function runWorker({ taskList, pool, logger, signal }) {
   const runner = await run({
     taskList,
-    concurrency,
+    concurrency: CONCURRENT_JOB_COUNT,
     pgPool: pool,
     logger: createQueueLogger(logger),
     pollInterval: POLL_INTERVAL_MS,

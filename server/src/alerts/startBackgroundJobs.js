@@ -8,11 +8,6 @@ import { refreshLeg } from "./refreshLeg.js";
 import { runWorker } from "./runWorker.js";
 import { deleteExpiredWatches } from "./watchStore.js";
 
-// Each task has its own workers, so a slow feed cannot delay deliveries, nor a slow relay refreshes.
-const TASKS = [
-  { name: REFRESH_TASK, runTask: refreshLeg, concurrency: 8 },
-  { name: DELIVERY_TASK, runTask: deliverAlerts, concurrency: 4 },
-];
 const WORKER_RESTART_DELAY_MS = 1000;
 const CLEANUP_INTERVAL_MS = MS_PER_MINUTE;
 const LOCK_CHECKS_PER_TIMEOUT = 4;
@@ -58,12 +53,13 @@ export function startBackgroundJobs(dependencies) {
     startLoop("unlock_jobs", lockCheckIntervalMs, () =>
       unlockTimedOutJobs(pool, jobTimeoutSeconds),
     );
-    for (const { name, runTask, concurrency } of TASKS) {
-      const taskList = { [name]: (payload) => runTask(payload, dependencies) };
-      startLoop(name, WORKER_RESTART_DELAY_MS, () =>
-        runWorker({ taskList, concurrency, pool, logger, signal }),
-      );
-    }
+    const taskList = {
+      [REFRESH_TASK]: (payload) => refreshLeg(payload, dependencies),
+      [DELIVERY_TASK]: (payload) => deliverAlerts(payload, dependencies),
+    };
+    startLoop("run_jobs", WORKER_RESTART_DELAY_MS, () =>
+      runWorker({ taskList, pool, logger, signal }),
+    );
   }
 
   return {

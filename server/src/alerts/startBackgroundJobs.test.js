@@ -118,7 +118,7 @@ describe("when PostgreSQL restarts", () => {
     const getReportDuringOutage = (legId) => proxy.stop().then(() => getReport(legId));
     context.mock.method(service.flightService, "getReport", getReportDuringOutage, { times: 1 });
     startJobs(service);
-    await waitUntil(() => service.logLines.join("").includes("Background loop refresh_leg failed"));
+    await waitUntil(() => service.logLines.join("").includes("Background loop run_jobs failed"));
     await proxy.start();
     assert.deepEqual(await waitForAttempts(service, 1), ["crewRisk"]);
   });

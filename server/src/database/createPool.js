@@ -2,7 +2,7 @@ import { userInfo } from "node:os";
 
 import pg from "pg";
 
-// Job workers and their LISTEN connections can hold 14, so requests always have some left.
+// Jobs and the queue's LISTEN connection can hold 17, so requests always have some left.
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 30_000;

@@ -47,7 +47,8 @@ function createLegSources(records, legs) {
       return [inbound, flight].filter((entry) => entry.serviceDate === serviceDate);
     },
   };
-  return { ...sources, flights };
+  // The position feed's rate limit is not a setting, so it cannot be lifted.
+  return { ...sources, flights, positions: null };
 }
 
 /**
