@@ -1,7 +1,9 @@
 // A date here is a "YYYY-MM-DD" string. It has no time zone and is never converted.
-import { getDaysBetween } from "@chocks/core/time";
+import { getClockFields, getDaysBetween, getUtcOffsetMin, MS_PER_MINUTE } from "@chocks/core/time";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+
+import { formatDeviceIsoTime } from "./deviceTime";
 
 export const RELATIVE_DAYS = [
   { dayOffset: -1, label: "Yesterday" },
@@ -9,9 +11,16 @@ export const RELATIVE_DAYS = [
   { dayOffset: 1, label: "Tomorrow" },
 ];
 
-/** Returns the date on this device at `instant` (a Date or epoch ms). */
-export function getDeviceDate(instant) {
-  return format(instant, "yyyy-MM-dd");
+/** Returns the date at `epochMs` in the device's `timeZone`. */
+export function getDeviceDate(epochMs, timeZone) {
+  return getClockFields(formatDeviceIsoTime(epochMs, timeZone)).date;
+}
+
+/** Returns a Date at noon on `date` in the device's `timeZone`. */
+export function getDeviceNoon(date, timeZone) {
+  const utcNoon = Date.parse(`${date}T12:00:00Z`);
+  const offsetMin = getUtcOffsetMin(formatDeviceIsoTime(utcNoon, timeZone));
+  return new Date(utcNoon - offsetMin * MS_PER_MINUTE);
 }
 
 export function formatDate(date) {
@@ -26,7 +35,7 @@ export function formatDateWithYear(date) {
   return format(parseISO(date), "d MMM yyyy");
 }
 
-export function formatRelativeDate(date, now) {
-  const dayOffset = getDaysBetween(getDeviceDate(now), date);
+export function formatRelativeDate(date, today) {
+  const dayOffset = getDaysBetween(today, date);
   return RELATIVE_DAYS.find((day) => day.dayOffset === dayOffset)?.label ?? formatDate(date);
 }

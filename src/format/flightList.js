@@ -2,7 +2,7 @@ import { formatFlightCode } from "@chocks/core/flightCode";
 import { isPredictionOutdated } from "@chocks/core/prediction";
 import { getArrivalTime, getDepartureTime, getStatusLabel, hasDeparted } from "@chocks/core/status";
 
-import { formatRelativeDate } from "./dates";
+import { formatRelativeDate, getDeviceDate } from "./dates";
 import { describeDiversion, formatCityPair } from "./route";
 import { describeLateness, isRunningLate, isUnannouncedDelayLikely } from "./status";
 import { OUTDATED_LABEL } from "./text";
@@ -66,7 +66,7 @@ export function describeFlightRow(entry, { now, clockOptions }) {
   const isOutdated = prediction !== null && isPredictionOutdated(prediction, now);
   const event = getDisplayedEvent(entry);
   const row = {
-    date: formatRelativeDate(leg.serviceDate, now),
+    date: formatRelativeDate(leg.serviceDate, getDeviceDate(now, clockOptions.timeZone)),
     eventVerb: event.verb,
     eventTime: formatTime(event.time, clockOptions),
     gate: event.gate ? `Gate ${event.gate}` : null,

@@ -4,7 +4,12 @@ import { buildEntry } from "../testing/buildEntry";
 import { describeFlightRow, summarizeFlights } from "./flightList";
 
 const FETCH_TIME = Date.parse("2027-01-07T20:00:00Z");
-const CLOCK_OPTIONS = { serviceDate: "2027-01-07", timeMode: "local", is24Hour: true };
+const CLOCK_OPTIONS = {
+  serviceDate: "2027-01-07",
+  timeMode: "local",
+  timeZone: "America/Chicago",
+  is24Hour: true,
+};
 const DELAYED_ENTRY = buildEntry({
   snapshot: { status: "delayed", depDelayMin: 40, estDep: "2027-01-07T17:20:00-06:00" },
 });

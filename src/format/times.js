@@ -1,17 +1,19 @@
 import { formatDayMarker, getClockFields, MS_PER_MINUTE } from "@chocks/core/time";
 
+import { formatDeviceIsoTime } from "./deviceTime";
 import { NO_BREAK_SPACE, UNKNOWN } from "./text";
 
 const MAX_AGE_IN_MINUTES = 119;
 const MAX_AGE_IN_HOURS = 47;
 
 /** Returns the display parts of `isoTime`. `period` and `dayMarker` are "" when they do not apply. */
-function getTimeParts(isoTime, { serviceDate, timeMode, is24Hour }) {
-  const { hour, minute } = getClockFields(isoTime, timeMode);
+function getTimeParts(isoTime, { serviceDate, timeMode, timeZone, is24Hour }) {
+  const displayedTime =
+    timeMode === "device" ? formatDeviceIsoTime(Date.parse(isoTime), timeZone) : isoTime;
+  const { hour, minute } = getClockFields(displayedTime);
   const minuteText = String(minute).padStart(2, "0");
-  // A reference time without a UTC offset falls on serviceDate in both time modes, so the marker
-  // is always relative to the date that the screen shows.
-  const dayMarker = formatDayMarker(`${serviceDate}T12:00:00`, isoTime, timeMode);
+  // In both time modes the marker is relative to serviceDate, the date that the screen shows.
+  const dayMarker = formatDayMarker(`${serviceDate}T12:00:00Z`, displayedTime);
   if (is24Hour) {
     return { digits: `${String(hour).padStart(2, "0")}:${minuteText}`, period: "", dayMarker };
   }

@@ -33,9 +33,9 @@ describe("formatTime", () => {
   });
 
   test("marks a device time that falls before the service date", () => {
-    const isoTime = new Date(2027, 0, 6, 17, 30).toISOString();
+    const clockOptions = { ...CLOCK_OPTIONS, timeMode: "device", timeZone: "America/Chicago" };
 
-    const text = formatTime(isoTime, { ...CLOCK_OPTIONS, timeMode: "device" });
+    const text = formatTime("2027-01-07T08:30:00+09:00", clockOptions);
 
     expect(normalizeSpaces(text)).toBe("5:30 PM −1");
   });

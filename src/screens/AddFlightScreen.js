@@ -12,9 +12,8 @@ import { ErrorNotice } from "../components/ErrorNotice";
 import { Button } from "../components/ui/Button";
 import { Screen, ScreenBody, ScreenHeader } from "../components/ui/Screen";
 import { Title } from "../components/ui/Title";
-import { getDeviceDate } from "../format/dates";
+import { useToday } from "../hooks/useToday";
 import { useAddFlight } from "../state/hooks/useAddFlight";
-import { useNow } from "../state/hooks/useNow";
 
 function getLookupErrorCode({ error, data: legs }) {
   if (error) return error.code;
@@ -22,7 +21,7 @@ function getLookupErrorCode({ error, data: legs }) {
 }
 
 export function AddFlightScreen({ navigation }) {
-  const today = getDeviceDate(useNow());
+  const today = useToday();
   const { findLegs, findSavedFlightId, saveLeg, isAtLimit } = useAddFlight();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { flightCode: "", serviceDate: today },

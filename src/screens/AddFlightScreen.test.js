@@ -38,11 +38,6 @@ async function openCalendar() {
     : screen.UNSAFE_getByType(DateTimePicker).props;
 }
 
-beforeEach(() => {
-  // Noon on the service date of buildReport, in any time zone.
-  jest.setSystemTime(new Date(2027, 0, 7, 12));
-});
-
 test("saving a flight opens its detail", async () => {
   await renderAddFlight();
 
@@ -93,8 +88,8 @@ test("the calendar offers yesterday to 330 days ahead", async () => {
   await renderAddFlight();
 
   expect(await openCalendar()).toMatchObject({
-    minimumDate: new Date(2027, 0, 6),
-    maximumDate: new Date(2027, 11, 3),
+    minimumDate: new Date("2027-01-06T12:00:00-06:00"),
+    maximumDate: new Date("2027-12-03T12:00:00-06:00"),
   });
 });
 
@@ -102,7 +97,7 @@ test("a day chosen in the calendar becomes the departure date", async () => {
   await renderAddFlight();
   const { onValueChange } = await openCalendar();
 
-  await runAction(() => onValueChange({}, new Date(2027, 2, 14, 23, 30)));
+  await runAction(() => onValueChange({}, new Date("2027-03-14T23:30:00-05:00")));
 
   expect(screen.getByText("Sunday 14 March 2027")).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { Linking } from "react-native";
 
 import { selectPreferences } from "../state/slices/preferences";
 import { createMockApi } from "../testing/mockApi";
+import { setAppState, setTimeZone } from "../testing/mockDevice";
 import { createMockPush } from "../testing/mockPush";
 import { confirmSheet, pressControl, renderAppShell } from "../testing/renderAppShell";
 import { runAction } from "../testing/renderWithServices";
@@ -56,6 +57,18 @@ test("the chosen units apply to Flight Detail", async () => {
   await pressControl(/^XY 123, /);
 
   expect(screen.getByText("19 km/h")).toBeOnTheScreen();
+});
+
+test("device time follows the phone into another time zone", async () => {
+  await renderSettings({ reports: [buildReport()] });
+  await pressControl("Device time", "radio");
+  await selectTab("My Flights");
+
+  await setAppState("background");
+  setTimeZone("America/Denver");
+  await setAppState("active");
+
+  expect(screen.getByRole("button", { name: /^XY 123, .*Leaves 15:40/ })).toBeOnTheScreen();
 });
 
 test("clearing all data leaves My Flights empty", async () => {

@@ -1,11 +1,18 @@
-// Each function here returns a function that stops what it started.
+// Each exported function returns a function that stops what it started.
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
-import { clockTicked } from "./slices/session";
+import { readClockSettings } from "../clockSettings";
+import { clockSettingsRead, clockTicked } from "./slices/session";
 
 const CLOCK_TICK_INTERVAL_MS = 15_000;
+
+function updateClock(store) {
+  // Polled, because expo-localization emits no event for these settings on Android.
+  store.dispatch(clockSettingsRead(readClockSettings()));
+  store.dispatch(clockTicked(Date.now()));
+}
 
 export function subscribeToConnectivity({ api, queryClient }) {
   // The default reachability URL is a third party's.
@@ -33,7 +40,7 @@ export function subscribeToAppState({ store, persistor, queryClient }) {
 
   const subscription = AppState.addEventListener("change", (appState) => {
     if (appState === "active") {
-      store.dispatch(clockTicked(Date.now()));
+      updateClock(store);
       // iOS does not deliver network changes to an app in the background.
       NetInfo.refresh();
     } else {
@@ -48,7 +55,7 @@ export function subscribeToAppState({ store, persistor, queryClient }) {
 
 export function startClock({ store }) {
   const intervalId = setInterval(() => {
-    if (focusManager.isFocused()) store.dispatch(clockTicked(Date.now()));
+    if (focusManager.isFocused()) updateClock(store);
   }, CLOCK_TICK_INTERVAL_MS);
   return () => clearInterval(intervalId);
 }

@@ -1,10 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { Keyboard, Platform, Pressable, View } from "react-native";
 
-import { formatLongDate, getDeviceDate } from "../../format/dates";
+import { formatLongDate, getDeviceDate, getDeviceNoon } from "../../format/dates";
 import { useThemeColor } from "../../hooks/useThemeColor";
+import { useClockSettings } from "../../state/hooks/useClockSettings";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 
@@ -12,12 +12,13 @@ import { Icon } from "../ui/Icon";
 export function DatePicker({ label, value, minDate, maxDate, onChange }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const accentColor = useThemeColor("bronze");
+  const { timeZone } = useClockSettings();
   const pickerProps = {
     mode: "date",
-    value: parseISO(value),
-    minimumDate: parseISO(minDate),
-    maximumDate: parseISO(maxDate),
-    onValueChange: (_event, date) => onChange(getDeviceDate(date)),
+    value: getDeviceNoon(value, timeZone),
+    minimumDate: getDeviceNoon(minDate, timeZone),
+    maximumDate: getDeviceNoon(maxDate, timeZone),
+    onValueChange: (_event, date) => onChange(getDeviceDate(date.getTime(), timeZone)),
   };
 
   function handlePress() {

@@ -1,5 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+import { readClockSettings } from "../../clockSettings";
 import { allDataCleared, flightDeleted } from "./flights";
 
 /** State that lasts for one launch and is not persisted. */
@@ -7,6 +8,7 @@ export const sessionSlice = createSlice({
   name: "session",
   initialState: () => ({
     now: Date.now(),
+    clockSettings: readClockSettings(),
     // Null until the push channel has been queried.
     permission: null,
     bannerQueue: [],
@@ -17,6 +19,9 @@ export const sessionSlice = createSlice({
   reducers: {
     clockTicked(session, { payload: now }) {
       session.now = now;
+    },
+    clockSettingsRead(session, { payload: clockSettings }) {
+      Object.assign(session.clockSettings, clockSettings);
     },
     permissionChanged(session, { payload: permission }) {
       session.permission = permission;
@@ -54,6 +59,7 @@ export const sessionSlice = createSlice({
 export const {
   bannerDismissed,
   bannerQueued,
+  clockSettingsRead,
   clockTicked,
   notificationTapped,
   permissionChanged,
