@@ -12,7 +12,10 @@ async function fetchText(url, options) {
       credentials: "omit",
       signal: controller.signal,
     });
-    return { status: response.status, text: await response.text() };
+    const text = await response.text();
+    // On Android, Expo's fetch resolves an aborted body with the part that it has received.
+    if (controller.signal.aborted) throw new Error("The response body was aborted");
+    return { status: response.status, text };
   } catch (cause) {
     throw controller.signal.aborted
       ? new ApiError("timeout", `No response within ${REQUEST_TIMEOUT_MS} ms`)

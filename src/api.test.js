@@ -38,11 +38,15 @@ test("a network failure rejects as unreachable", async () => {
   await expect(api.fetchReport(LEG_ID)).rejects.toMatchObject({ code: "unreachable" });
 });
 
-test("a response body that stalls times out", async () => {
+test.each([
+  ["rejects", () => Promise.reject(new Error("Aborted"))],
+  ["resolves with partial text", () => '{"leg":'],
+])("a stalled response body that %s on abort times out", async (_name, getAbortResult) => {
   jest.useFakeTimers();
   globalThis.fetch = async (_url, { signal }) => ({
     status: 200,
-    text: () => new Promise((_resolve, reject) => signal.addEventListener("abort", reject)),
+    text: () =>
+      new Promise((resolve) => signal.addEventListener("abort", resolve)).then(getAbortResult),
   });
   const errorPromise = api.fetchReport(LEG_ID).catch((error) => error);
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
