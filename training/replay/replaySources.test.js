@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { after, before, test } from "node:test";
+import { test } from "node:test";
 
 import { readServiceConfig } from "@chocks/server/config";
 import { getLegId } from "@chocks/server/flights/flightRecord";
@@ -25,14 +25,9 @@ const { registration } = flight;
 history.aircraft.push({ registration, typeCode: "B739", model: null, builtYear: 2009 });
 const model = await loadModel();
 
-let database;
-before(async () => {
-  database = await createTestDatabase();
-});
-after(() => database.drop());
-
-/** Starts a new server, so that no input comes from a cache filled at an earlier instant. */
+/** Uses a new server and database, so that no input was cached at an earlier instant. */
 async function fetchPrediction(now) {
+  const database = await createTestDatabase();
   const clock = { now: () => now };
   const server = await startServer({
     config: readServiceConfig({ DATABASE_URL: database.databaseUrl, PORT: "0" }),
@@ -47,6 +42,7 @@ async function fetchPrediction(now) {
     return (await response.json()).prediction;
   } finally {
     await server.close();
+    await database.drop();
   }
 }
 

@@ -1,4 +1,4 @@
-import { predictLearnedDistribution } from "./distribution/learnedDistribution.js";
+import { alignDelayCurve, predictLearnedDistribution } from "./distribution/learnedDistribution.js";
 import {
   applyAdvisoryRules,
   applyDiversionRule,
@@ -7,10 +7,10 @@ import {
 } from "./distribution/rules.js";
 import { readInputs } from "./inputs/readInputs.js";
 import { TYPICAL_OVERRUN_MIN } from "./inputs/usualTimes.js";
-import { convertToProbability } from "./math.js";
+import { clamp, convertToProbability } from "./math.js";
 
-// 100 would claim a certainty that only the arrival itself gives.
-const MAX_ON_TIME_PERCENT = 99;
+// 0 and 100 are reserved for a known arrival.
+const ON_TIME_PERCENT_RANGE = [1, 99];
 
 function selectWorst(left, right) {
   return {
@@ -36,6 +36,12 @@ export function predictDelay(facts, model) {
   };
   const { lateLogit, delayCurve } = Object.values(rules).flat().reduce(selectWorst, learned);
   const onTimePercent = Math.round(100 * convertToProbability(-lateLogit));
-  const onTimeProb = Math.min(onTimePercent, MAX_ON_TIME_PERCENT);
-  return { onTimeProb, delayCurve, inputs, learned, rules };
+  const onTimeProb = clamp(onTimePercent, ...ON_TIME_PERCENT_RANGE);
+  return {
+    onTimeProb,
+    delayCurve: alignDelayCurve(delayCurve, onTimeProb),
+    inputs,
+    learned,
+    rules,
+  };
 }

@@ -10,29 +10,35 @@ import { scoreRow, scoreThresholdRange } from "./treeEnsemble.js";
 const EARLIEST_THRESHOLD_MIN = -120;
 const MAX_UNPROJECTED_DELAY_MIN = 720;
 
-// The log-odds of exceeding each percentile. The half point makes a percentile on time exactly when
-// the rounded on-time probability reaches it.
-export const PERCENTILE_LOGITS = Array.from({ length: 19 }, (_, index) =>
-  convertToLogit(1 - (5 * (index + 1) - 0.5) / 100),
-);
+const PERCENTILES = Array.from({ length: 19 }, (_, index) => 5 * (index + 1));
+const MEDIAN_INDEX = PERCENTILES.indexOf(50);
+/** The log-odds of exceeding each percentile. */
+export const PERCENTILE_LOGITS = PERCENTILES.map((percent) => convertToLogit(1 - percent / 100));
 
-/** Searches outward from the late threshold, so that the curve agrees with `getLogit` there. */
+/**
+ * Finds the whole-minute boundary nearest to each percentile, and returns the minute on its median
+ * side. An interval that includes both of its ends, such as P10 to P90, then has its nominal coverage.
+ */
 function findPercentiles(getLogit, firstMin, lastMin) {
-  const lateLogit = getLogit(LATE_THRESHOLD_MIN);
-  const onTimeLogits = PERCENTILE_LOGITS.filter((logit) => logit >= lateLogit);
-  const delayCurve = [];
+  let boundaryMin = firstMin;
+  const boundaries = PERCENTILE_LOGITS.map((logit) => {
+    const isNextNearer = () => (getLogit(boundaryMin) + getLogit(boundaryMin + 1)) / 2 > logit;
+    while (boundaryMin < lastMin && isNextNearer()) boundaryMin += 1;
+    return boundaryMin;
+  });
+  const medianMin = boundaries[MEDIAN_INDEX] - 1;
+  return boundaries.map((boundary, index) =>
+    index < MEDIAN_INDEX ? Math.min(boundary, medianMin) : boundary - 1,
+  );
+}
 
-  let delayMin = LATE_THRESHOLD_MIN - 1;
-  for (const logit of onTimeLogits.toReversed()) {
-    while (delayMin > firstMin && getLogit(delayMin) <= logit) delayMin -= 1;
-    delayCurve.unshift(delayMin);
-  }
-  delayMin = LATE_THRESHOLD_MIN;
-  for (const logit of PERCENTILE_LOGITS.slice(onTimeLogits.length)) {
-    while (delayMin < lastMin && getLogit(delayMin + 1) > logit) delayMin += 1;
-    delayCurve.push(delayMin);
-  }
-  return delayCurve;
+/** Removes rounding differences: a percentile is on time exactly when `onTimeProb` reaches it. */
+export function alignDelayCurve(delayCurve, onTimeProb) {
+  return delayCurve.map((delayMin, index) =>
+    PERCENTILES[index] <= onTimeProb
+      ? Math.min(delayMin, LATE_THRESHOLD_MIN - 1)
+      : Math.max(delayMin, LATE_THRESHOLD_MIN),
+  );
 }
 
 export function scoreDistribution(ensemble, values, baseline) {

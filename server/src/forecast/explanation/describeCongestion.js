@@ -4,6 +4,11 @@ import { createDescription, createUnknownDescription, getCityName } from "./word
 const MIN_FLIGHT_COUNT = 8;
 const NOTABLE_LATE_SHARE = 0.25;
 const NOTABLE_CANCELLED_SHARE = 0.1;
+const ADVERB_BY_EFFECT = {
+  helps: "smoothly",
+  neutral: "normally",
+  hurts: "a little slowly for flights like yours",
+};
 
 function summarizeAirport(airport, { departures, arrivals }) {
   const { recentDepartureDelay, departureDelay } = departures;
@@ -52,10 +57,6 @@ export function describeCongestion({ facts, effect }) {
     return createDescription(disruption);
   }
   const cities = calmAirports.map(({ city }) => city).join(" and ");
-  if (effect === "hurts") {
-    return createDescription(`Flights like yours through ${cities} have been losing time today.`);
-  }
   const verb = calmAirports.length === 1 ? "is" : "are";
-  const manner = effect === "helps" ? "smoothly" : "normally";
-  return createDescription(`${cities} ${verb} running ${manner}.`);
+  return createDescription(`${cities} ${verb} running ${ADVERB_BY_EFFECT[effect]}.`);
 }

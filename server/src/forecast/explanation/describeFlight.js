@@ -13,27 +13,25 @@ import {
 } from "./wording.js";
 
 const DAY_PARTS = [
-  { endHour: 8, name: "early morning" },
-  { endHour: 12, name: "morning" },
-  { endHour: 17, name: "afternoon" },
-  { endHour: 22, name: "evening" },
-  { endHour: Infinity, name: "night" },
+  { endHour: 8, phrase: "An early departure" },
+  { endHour: 12, phrase: "A morning departure" },
+  { endHour: 17, phrase: "An afternoon departure" },
+  { endHour: 22, phrase: "An evening departure" },
+  { endHour: Infinity, phrase: "A night departure" },
 ];
-const RECORD_BY_EFFECT = {
-  helps: "are on time more often than most",
-  neutral: "are about as punctual as most",
-  hurts: "run late more often than most",
+const PREDICATE_BY_EFFECT = {
+  helps: "improves the odds",
+  neutral: "carries the usual risk",
+  hurts: "adds some risk",
 };
 const monthFormat = new Intl.DateTimeFormat("en", { month: "long", timeZone: "UTC" });
 
 export function describeTimeOfDay({ facts, inputs, effect }) {
   const { departureHour, seasonLogit } = inputs.schedule;
-  const dayPart = DAY_PARTS.find(({ endHour }) => departureHour < endHour).name;
-  const season =
-    seasonLogit === 0 ? "" : ` in ${monthFormat.format(new Date(facts.flight.serviceDate))}`;
-  return createDescription(
-    formatSentence(`${dayPart} flights like this one${season} ${RECORD_BY_EFFECT[effect]}`),
-  );
+  const { phrase } = DAY_PARTS.find(({ endHour }) => departureHour < endHour);
+  const month = monthFormat.format(new Date(facts.flight.serviceDate));
+  const circumstances = seasonLogit === 0 ? "" : ` on this route in ${month}`;
+  return createDescription(`${phrase}${circumstances} ${PREDICATE_BY_EFFECT[effect]}.`);
 }
 
 export function describeAircraftFactor({ facts, inputs, effect }) {
@@ -43,7 +41,7 @@ export function describeAircraftFactor({ facts, inputs, effect }) {
   const age = ageYears > 1 ? `, ${ageYears} years old` : "";
   return createDescription(
     `${typeName}${age}.`,
-    `Flights on aircraft like your ${typeName} ${RECORD_BY_EFFECT[effect]}.`,
+    `The record of the ${typeName} ${PREDICATE_BY_EFFECT[effect]}.`,
   );
 }
 

@@ -13,7 +13,13 @@ import { measureContributions } from "./measureContributions.js";
 const MIN_NOTABLE_CONTRIBUTION = 0.12;
 // Weights are shares of at least this total, so that slight effects get short bars.
 const MIN_TOTAL_CONTRIBUTION = 1;
-const MAX_REASON_COUNT = 2;
+const USUAL_ON_TIME_PERCENT = 80;
+const GENERAL_KEYS = ["time_of_day", "aircraft"];
+const HEADLINE_WITHOUT_REASON = {
+  helps: "Nothing points to a delay so far.",
+  hurts: "No single cause of delay stands out.",
+};
+const AIRCRAFT_SUBJECT_PATTERN = /^Your aircraft/;
 
 const FACTOR_DEFINITIONS = {
   inbound: { describe: describeInbound, subject: "the inbound flight" },
@@ -51,11 +57,33 @@ function rankReasons(factors, progress) {
   return reasons.length > 0 ? reasons : factors.filter(({ key }) => key === "time_of_day");
 }
 
-/** The sentence on a tight turn is too long for a headline, so its cause stands in for it. */
-function selectHeadline([leadingReason], factors) {
+/** Returns the strongest reason that agrees with the odds, preferring today's facts to general ones. */
+function selectHeadline(reasons, factors, onTimeProb) {
+  const expectedEffect = onTimeProb >= USUAL_ON_TIME_PERCENT ? "helps" : "hurts";
+  const agreeingReasons = reasons.filter(
+    ({ effect }) => effect === expectedEffect || effect === null,
+  );
+  const reason =
+    agreeingReasons.find(({ key }) => !GENERAL_KEYS.includes(key)) ?? agreeingReasons[0];
+  if (reason === undefined) return HEADLINE_WITHOUT_REASON[expectedEffect];
+  // The sentence on a tight turn is too long for a headline, so its cause replaces it.
   const inbound = factors.find(({ key }) => key === "inbound");
-  const isTurnCausedByInbound = leadingReason.effect === "hurts" && inbound.effect === "hurts";
-  return (leadingReason.key === "turn" && isTurnCausedByInbound ? inbound : leadingReason).sentence;
+  const isCausedByInbound =
+    reason.key === "turn" && [reason, inbound].every(({ effect }) => effect === "hurts");
+  return (isCausedByInbound ? inbound : reason).sentence;
+}
+
+function writeReasons([firstReason, secondReason]) {
+  if (secondReason === undefined) return firstReason.sentence;
+  const secondSentence = AIRCRAFT_SUBJECT_PATTERN.test(firstReason.sentence)
+    ? secondReason.sentence.replace(AIRCRAFT_SUBJECT_PATTERN, "It")
+    : secondReason.sentence;
+  return joinSentences([firstReason.sentence, secondSentence]);
+}
+
+function getWeight({ contribution, effect }, totalContribution) {
+  const percent = Math.round((100 * Math.abs(contribution)) / totalContribution);
+  return Math.max(percent, effect === "neutral" ? 0 : 1) / 100;
 }
 
 /** Returns `{ headline, explanation, factors }` for a result of `predictDelay`. */
@@ -67,19 +95,23 @@ export function explainForecast(facts, delayPrediction, model) {
     const description = FACTOR_DEFINITIONS[key].describe({ ...context, effect });
     return { key, effect, contribution: contributions[key], ...description };
   });
-  const progress = { contribution: contributions.progress, sentence: writeProgress(context) };
+  const progress = {
+    key: null,
+    effect: null,
+    contribution: contributions.progress,
+    sentence: writeProgress(context),
+  };
   const reasons = rankReasons(factors, progress);
-  const sentences = reasons.slice(0, MAX_REASON_COUNT).map(({ sentence }) => sentence);
   const totalContribution = Math.max(
     factors.reduce((total, { contribution }) => total + Math.abs(contribution), 0),
     MIN_TOTAL_CONTRIBUTION,
   );
 
   return {
-    headline: selectHeadline(reasons, factors),
-    explanation: joinSentences([...sentences, writeUnknownInputs(factors)]),
+    headline: selectHeadline(reasons, factors, delayPrediction.onTimeProb),
+    explanation: joinSentences([writeReasons(reasons), writeUnknownInputs(factors)]),
     factors: factors.map(({ key, effect, contribution, note, isKnown }) => {
-      const weight = Math.round((100 * Math.abs(contribution)) / totalContribution) / 100;
+      const weight = getWeight({ contribution, effect }, totalContribution);
       return { key, effect, weight, note, isKnown };
     }),
   };

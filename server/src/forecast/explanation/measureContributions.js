@@ -55,8 +55,10 @@ export function measureContributions({ inputs, learned, rules }, ensemble) {
   const measureChange = (changes) =>
     learned.lateLogit - predictLateLogit({ ...inputs, ...changes }, ensemble);
   const measureGroup = (name) => (inputs[name] === null ? 0 : measureChange({ [name]: null }));
-  const measureRules = (distributions) =>
-    Math.max(0, ...distributions.map(({ lateLogit }) => lateLogit - learned.lateLogit));
+  const measureRules = (distributions) => {
+    const ruleLogit = Math.max(...distributions.map(({ lateLogit }) => lateLogit));
+    return Math.max(ruleLogit - learned.lateLogit, 0);
+  };
 
   const rotation = measureRotation(inputs, measureChange);
   return {
