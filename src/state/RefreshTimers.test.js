@@ -104,3 +104,9 @@ test("the reachability check uses the app's own server", async () => {
   const { api } = await renderWithServices(null);
   expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe(api.healthUrl);
 });
+
+test("a server that is down is checked at most every 30 seconds", async () => {
+  await renderWithServices(null);
+  const { reachabilityShortTimeout } = NetInfo.configure.mock.lastCall[0];
+  expect(reachabilityShortTimeout).toBeGreaterThanOrEqual(30_000);
+});

@@ -1,4 +1,5 @@
 // Each exported function returns a function that stops what it started.
+import { MS_PER_MINUTE } from "@chocks/core/time";
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
@@ -7,6 +8,9 @@ import { readClockSettings } from "../clockSettings";
 import { clockSettingsRead, clockTicked } from "./slices/session";
 
 const CLOCK_TICK_INTERVAL_MS = 15_000;
+// By default, NetInfo on every iPhone would call a failing server every 5 seconds.
+const UNREACHABLE_CHECK_INTERVAL_MS = 30_000;
+const REACHABLE_CHECK_INTERVAL_MS = 5 * MS_PER_MINUTE;
 
 function updateClock(store) {
   // Polled, because expo-localization emits no event for these settings on Android.
@@ -20,6 +24,8 @@ export function subscribeToConnectivity({ api, queryClient }) {
     reachabilityUrl: api.healthUrl,
     reachabilityTest: async (response) => response.status === 200,
     reachabilityShouldRun: () => api.healthUrl !== null,
+    reachabilityShortTimeout: UNREACHABLE_CHECK_INTERVAL_MS,
+    reachabilityLongTimeout: REACHABLE_CHECK_INTERVAL_MS,
   });
 
   let wasReachable = null;
