@@ -100,6 +100,14 @@ test("signing in to a captive portal refreshes at once", async () => {
   expect(fetchReport).toHaveBeenCalledTimes(1);
 });
 
+test("a reachability check in progress does not hide a recovery", async () => {
+  const fetchReport = await startWithFlight();
+  await setNetworkState({ isConnected: true, isInternetReachable: false });
+  await setNetworkState({ isConnected: true, isInternetReachable: null });
+  await setNetworkState({ isConnected: true, isInternetReachable: true });
+  expect(fetchReport).toHaveBeenCalledTimes(1);
+});
+
 test("the reachability check uses the app's own server", async () => {
   const { api } = await renderWithServices(null);
   expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe(api.healthUrl);

@@ -36,7 +36,8 @@ export function subscribeToConnectivity({ api, queryClient }) {
     if (wasReachable === false && isInternetReachable && focusManager.isFocused()) {
       queryClient.refetchQueries({ type: "active" }, { cancelRefetch: false });
     }
-    wasReachable = isInternetReachable;
+    // On iOS, isInternetReachable is null while a check is in progress.
+    wasReachable = isInternetReachable ?? wasReachable;
   });
 }
 
