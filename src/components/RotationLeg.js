@@ -1,8 +1,7 @@
-import { getStatusLabel } from "@chocks/core/status";
 import { clsx } from "clsx";
 import { Text, View } from "react-native";
 
-import { describeLateness, getStatusTone } from "../format/status";
+import { describeLateness, describeStatus } from "../format/status";
 import { joinDetails } from "../format/text";
 import { formatTimeRange } from "../format/times";
 import { AppText } from "./ui/AppText";
@@ -12,7 +11,7 @@ import { SplitRow } from "./ui/SplitRow";
 import { TimelineItem } from "./ui/TimelineItem";
 
 export function RotationLeg({ leg, clockOptions, isFirst, isLast }) {
-  const tone = getStatusTone(leg);
+  const { label, tone } = describeStatus(leg);
   const timeRange = formatTimeRange(leg.dep, leg.arr, clockOptions).join(" – ");
   const caption = joinDetails([
     `${leg.fromCity ?? leg.from} to ${leg.toCity ?? leg.to}`,
@@ -38,7 +37,7 @@ export function RotationLeg({ leg, clockOptions, isFirst, isLast }) {
             {/* Fraunces has no arrow glyph. */}
             {leg.from} <Text className="font-sans">→</Text> {leg.to}
           </AppText>
-          <Rating label={getStatusLabel(leg)} tone={tone} />
+          <Rating label={label} tone={tone} />
         </SplitRow>
         <CodeLine primary={leg.code} secondary={timeRange} />
         <AppText variant="caption">{caption}</AppText>

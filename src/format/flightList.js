@@ -1,10 +1,15 @@
 import { formatFlightCode } from "@chocks/core/flightCode";
 import { isPredictionOutdated } from "@chocks/core/prediction";
-import { getArrivalTime, getDepartureTime, getStatusLabel, hasDeparted } from "@chocks/core/status";
+import { getArrivalTime, getDepartureTime, hasDeparted } from "@chocks/core/status";
 
 import { formatRelativeDate, getDeviceDate } from "./dates";
 import { describeDiversion, formatCityPair } from "./route";
-import { describeLateness, isRunningLate, isUnannouncedDelayLikely } from "./status";
+import {
+  describeLateness,
+  describeStatus,
+  isRunningLate,
+  isUnannouncedDelayLikely,
+} from "./status";
 import { OUTDATED_LABEL } from "./text";
 import { formatLastUpdate, formatTime } from "./times";
 
@@ -82,8 +87,7 @@ export function describeFlightRow(entry, { now, clockOptions }) {
     formatFlightCode(leg),
     formatCityPair(leg),
     row.date,
-    isCompleted && "Completed",
-    report && getStatusLabel(report.snapshot),
+    report && describeStatus(report.snapshot, { isCompleted }).label,
     `${row.eventVerb} ${row.eventTime}`,
     row.lateness,
     row.diversion,

@@ -1,8 +1,8 @@
 import { formatDuration, formatShortDuration } from "@chocks/core/duration";
 import { getCrewRisk, getDutyAtArrivalMin, getTurnRating } from "@chocks/core/operations";
-import { getCurrentDelayMin, getStatusLabel, hasDeparted, isLate } from "@chocks/core/status";
+import { getCurrentDelayMin, hasDeparted, isLate } from "@chocks/core/status";
 
-import { describeLateness, getStatusTone } from "./status";
+import { describeLateness, describeStatus } from "./status";
 import { joinDetails, NO_BREAK_SPACE, UNKNOWN } from "./text";
 import { formatTime } from "./times";
 
@@ -28,11 +28,7 @@ export function describeInbound({ snapshot, ops }, clockOptions) {
     arrivalTime && `${hasArrived ? "in at" : "due"} ${formatTime(arrivalTime, clockOptions)}`,
     describeLateness(inbound),
   ]);
-  return {
-    title,
-    detail,
-    rating: { label: getStatusLabel(inbound), tone: getStatusTone(inbound) },
-  };
+  return { title, detail, rating: describeStatus(inbound) };
 }
 
 function formatTurnPart(label, minutes) {

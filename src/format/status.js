@@ -1,18 +1,27 @@
 import { formatDuration, formatShortDuration } from "@chocks/core/duration";
-import { getCurrentDelayMin, isLate } from "@chocks/core/status";
+import { getCurrentDelayMin, getStatusLabel, isLate } from "@chocks/core/status";
 
 import { UNKNOWN } from "./text";
 
 const GOOD_PROBABILITY_MIN = 70;
 const WATCH_PROBABILITY_MIN = 40;
 const EVEN_ODDS = 50;
+const OUTCOME_STATUSES = ["landed", "arrived", "cancelled", "diverted"];
 
-/** Returns the colour token for a snapshot or a rotation leg. */
-export function getStatusTone(flightState) {
+function getStatusTone(flightState) {
   const { status, isLive } = flightState;
   if (status === "cancelled" || status === "diverted") return "bad";
   if (isRunningLate(flightState)) return "watch";
   return status === "scheduled" && !isLive ? "muted" : "good";
+}
+
+/** Returns `{ label, tone }` for the status of a snapshot or a rotation leg. */
+export function describeStatus(flightState, { isCompleted = false } = {}) {
+  // The last report of a completed flight can predate its departure, and is then no outcome.
+  if (isCompleted && !OUTCOME_STATUSES.includes(flightState.status)) {
+    return { label: "Completed", tone: "muted" };
+  }
+  return { label: getStatusLabel(flightState), tone: getStatusTone(flightState) };
 }
 
 export function isRunningLate(flightState) {

@@ -1,6 +1,6 @@
 import { buildReport } from "@chocks/core/testing/buildReport";
 
-import { describeLateness, describeOutcome, getStatusTone } from "./status";
+import { describeLateness, describeOutcome, describeStatus } from "./status";
 
 function buildSnapshot(snapshot) {
   return buildReport({ snapshot }).snapshot;
@@ -14,7 +14,7 @@ test.each([
   [{ status: "airborne", depDelayMin: 30, arrDelayMin: 5 }, "good"],
   [{ status: "diverted" }, "bad"],
 ])("the tone of %j is %s", (overrides, expected) => {
-  expect(getStatusTone(buildSnapshot(overrides))).toBe(expected);
+  expect(describeStatus(buildSnapshot(overrides)).tone).toBe(expected);
 });
 
 test.each([

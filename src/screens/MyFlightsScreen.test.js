@@ -1,5 +1,5 @@
 import { buildReport } from "@chocks/core/testing/buildReport";
-import { MS_PER_MINUTE } from "@chocks/core/time";
+import { MS_PER_DAY, MS_PER_MINUTE } from "@chocks/core/time";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
@@ -39,6 +39,15 @@ test("a later row gives the reason when the odds contradict an On time status", 
   });
 
   expect(getRow()).toHaveTextContent(/Your aircraft is 55 minutes late/);
+});
+
+test("a completed flight whose arrival was never seen does not read On time", async () => {
+  await renderAppShell({ reports: [buildReport()] });
+  jest.setSystemTime(Date.now() + 5 * MS_PER_DAY);
+
+  await renderAppShell();
+
+  expect(getRow()).toHaveTextContent(/ORD → DENCompleted/);
 });
 
 test("going offline shows the banner", async () => {

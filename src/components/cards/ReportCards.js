@@ -24,7 +24,7 @@ const CANCELLED_FLIGHT_CARDS = { StatusCard, SummaryCard };
 const INITIAL_CARD_COUNT = 2;
 
 /** The cards of Flight Detail, in order, for an `entry` that has a report. */
-export function ReportCards({ entry: { flight, report, changes } }) {
+export function ReportCards({ entry: { flight, report, changes, isCompleted } }) {
   const cards = report.snapshot.status === "cancelled" ? CANCELLED_FLIGHT_CARDS : ALL_CARDS;
   // The cards below the viewport render after the first paint, so the screen opens sooner.
   const maxCardCount = useDeferredValue(Infinity, INITIAL_CARD_COUNT);
@@ -32,7 +32,12 @@ export function ReportCards({ entry: { flight, report, changes } }) {
 
   return visibleCards.map(([name, ReportCard]) => (
     <CardErrorBoundary key={name} resetKey={report}>
-      <ReportCard report={report} flightId={flight.id} changes={changes} />
+      <ReportCard
+        report={report}
+        flightId={flight.id}
+        changes={changes}
+        isCompleted={isCompleted}
+      />
     </CardErrorBoundary>
   ));
 }

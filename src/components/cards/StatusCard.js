@@ -22,14 +22,14 @@ function CurrentDelay({ snapshot }) {
   );
 }
 
-export function StatusCard({ report }) {
+export function StatusCard({ report, isCompleted }) {
   const { leg, snapshot } = report;
   const clockOptions = useClockOptions(leg.serviceDate);
 
   return (
     <Card role="region" aria-label="Status">
       <SplitRow accessible>
-        <StatusChip flightState={snapshot} />
+        <StatusChip snapshot={snapshot} isCompleted={isCompleted} />
         <CurrentDelay snapshot={snapshot} />
       </SplitRow>
       {snapshot.status === "diverted" && (

@@ -22,7 +22,7 @@ const TIMETABLE_STATE = {
   arrDelayMin: null,
 };
 
-function CardHeader({ entry: { leg, report } }) {
+function CardHeader({ entry: { leg, report, isCompleted } }) {
   return (
     <SplitRow>
       <CodeLine
@@ -30,7 +30,7 @@ function CardHeader({ entry: { leg, report } }) {
         secondary={formatAirportPair(leg)}
         className="grow basis-28"
       />
-      <StatusChip flightState={report?.snapshot ?? TIMETABLE_STATE} />
+      <StatusChip snapshot={report?.snapshot ?? TIMETABLE_STATE} isCompleted={isCompleted} />
     </SplitRow>
   );
 }
