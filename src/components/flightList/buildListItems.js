@@ -5,11 +5,21 @@ function getStatus({ report }) {
   return report?.snapshot.status ?? "scheduled";
 }
 
-function getSectionName(entry, links, previousSectionName) {
+function hasEntryDeparted(entry) {
+  return hasDeparted(getStatus(entry));
+}
+
+/** Prefers a flight under way, then the first flight that has not arrived. */
+function findFeaturedEntry(activeEntries) {
+  const unfinishedEntries = activeEntries.filter((entry) => getStatus(entry) !== "arrived");
+  return unfinishedEntries.find(hasEntryDeparted) ?? unfinishedEntries[0] ?? activeEntries[0];
+}
+
+function getSectionName({ entry, isNow, links, previousSectionName }) {
   if (entry.isCompleted) return "Completed";
+  if (isNow) return "Now";
   if (links.some((link) => link.isAdjacent)) return previousSectionName;
-  if (previousSectionName === "Next" || previousSectionName === "Later") return "Later";
-  return hasDeparted(getStatus(entry)) ? "Now" : "Next";
+  return previousSectionName === "Next" || previousSectionName === "Later" ? "Later" : "Next";
 }
 
 /**
@@ -19,8 +29,9 @@ function getSectionName(entry, links, previousSectionName) {
  */
 export function buildListItems(entries) {
   const activeEntries = entries.filter((entry) => !entry.isCompleted);
-  const featuredEntry =
-    activeEntries.find((entry) => getStatus(entry) !== "arrived") ?? activeEntries[0];
+  const featuredEntry = findFeaturedEntry(activeEntries);
+  // A delayed or cancelled flight can sort before one that has already departed.
+  const lastDepartedIndex = activeEntries.map(hasEntryDeparted).lastIndexOf(true);
   const reports = activeEntries.map((entry) => entry.report).filter(Boolean);
   const connections = findConnections(reports);
 
@@ -34,7 +45,8 @@ export function buildListItems(entries) {
         arrivingReport: reports.find(({ leg }) => leg.legId === connection.arrivingLegId),
         isAdjacent: entries[index - 1]?.leg.legId === connection.arrivingLegId,
       }));
-    const sectionName = getSectionName(entry, links, previousSectionName);
+    const isNow = index <= lastDepartedIndex;
+    const sectionName = getSectionName({ entry, isNow, links, previousSectionName });
     const sectionTitle = sectionName === previousSectionName ? null : sectionName;
     items.push({ entry, sectionTitle, isFeatured: entry === featuredEntry, links });
     previousSectionName = sectionName;

@@ -33,6 +33,18 @@ test("the first flight that has not arrived is featured", () => {
   expect(items.map((item) => item.isFeatured)).toEqual([false, true, false]);
 });
 
+describe("a flight in the air that follows a cancelled one", () => {
+  const items = buildListItems(buildEntries(["cancelled", "airborne", "scheduled"]));
+
+  test("is listed under Now", () => {
+    expect(items.map((item) => item.sectionTitle)).toEqual(["Now", null, "Next"]);
+  });
+
+  test("is featured", () => {
+    expect(items.map((item) => item.isFeatured)).toEqual([false, true, false]);
+  });
+});
+
 test("a connecting flight stays in the section of the flight before it", () => {
   const [, onwardItem] = buildListItems([buildEntry(), ONWARD_ENTRY]);
 
