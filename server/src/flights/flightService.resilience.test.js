@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, describe, test } from "node:test";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { createTestDatabase } from "../testing/testDatabase.js";
 import { buildPosition } from "./testing/buildRecords.js";
@@ -76,10 +77,10 @@ describe("optional inputs", () => {
 });
 
 describe("the flight's own status", () => {
-  async function createOutageFixture(simulateFault = simulateFailure) {
+  async function createOutageFixture(code = "source_failed") {
     const fixture = await createServiceFixture(database);
     const lastReport = await fixture.service.getReport(LEG_ID);
-    for (const method of Object.values(fixture.sources.flights)) simulateFault(method);
+    for (const method of Object.values(fixture.sources.flights)) simulateFailure(method, code);
     fixture.clock.advanceMinutes(60);
     return { ...fixture, lastReport };
   }
@@ -120,9 +121,15 @@ describe("the flight's own status", () => {
     assert.deepEqual(await service.getReport(LEG_ID), lastReport);
   });
 
-  test("the last good report is served when the feed hangs", async () => {
-    const { service, lastReport } = await createOutageFixture(simulateHang);
+  test("the last good report is served when the feed times out", async () => {
+    const { service, lastReport } = await createOutageFixture("source_timeout");
     assert.deepEqual(await service.getReport(LEG_ID), lastReport);
+  });
+
+  test("a slow response replaces the last good report", async () => {
+    const { service, feed, sources, clock } = await createOutageFixture();
+    sources.flights.fetchFlightsByNumber.mock.mockImplementation(() => sleep(2000, feed.flights));
+    assert.equal(Date.parse((await service.getReport(LEG_ID)).snapshot.fetchedAt), clock.now());
   });
 
   test("the last good report survives a restart", async () => {

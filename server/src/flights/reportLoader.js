@@ -1,12 +1,11 @@
 import { MS_PER_MINUTE } from "@chocks/core/time";
-import pTimeout from "p-timeout";
 
 import { assembleFacts } from "./assembleFacts.js";
 import { buildReport } from "./buildReport.js";
 import { getRetryDelayMs, isInLiveWindow } from "./freshness.js";
 
-// With the minimum input timeout and the follow-up requests, a report waits at most 2.5 s.
-const SOURCE_TIMEOUT_MS = 1700;
+// Counted from the start of a load. With the follow-up requests, a report waits at most 2.5 s.
+const INPUT_DEADLINE_MS = 1700;
 const MIN_INPUT_TIMEOUT_MS = 300;
 // The forecast depends on the time and on airport data, so it ages faster than a distant status.
 const REPORT_MAX_AGE_MS = 5 * MS_PER_MINUTE;
@@ -54,23 +53,23 @@ export function createReportLoader(dependencies) {
     return isPositionApplied ? saveReport(facts, status) : lastReport;
   }
 
-  /** `leg` is `legId` parsed. `cachedReport` is the expired report in memory, or null. */
+  /**
+   * `leg` is `legId` parsed. `cachedReport` is the expired report in memory, or null. Only the feed
+   * client's timeout limits the status call: a shorter one would discard every slow response.
+   */
   async function loadReport({ legId, leg, cachedReport }) {
     const startedAt = performance.now();
-    const statusPromise = statusLookup.fetchStatus(leg);
+    let status;
     try {
-      await pTimeout(statusPromise, { milliseconds: SOURCE_TIMEOUT_MS });
+      status = await statusLookup.fetchStatus(leg);
     } catch (error) {
       if (error.code === "flight_not_found") throw error;
       const lastReport = selectNewerReport(cachedReport, await reportStore.readReport(legId));
-      if (lastReport !== null) {
-        const report = await updateFromPosition(leg, lastReport);
-        return { report, expiresAt: clock.now() + getRetryDelayMs(config) };
-      }
+      if (lastReport === null) throw error;
+      const report = await updateFromPosition(leg, lastReport);
+      return { report, expiresAt: clock.now() + getRetryDelayMs(config) };
     }
-    // Without a last good report, this waits for a slow feed or rethrows its failure.
-    const status = await statusPromise;
-    const remainingMs = SOURCE_TIMEOUT_MS - (performance.now() - startedAt);
+    const remainingMs = INPUT_DEADLINE_MS - (performance.now() - startedAt);
     return loadCurrentReport(status, Math.max(remainingMs, MIN_INPUT_TIMEOUT_MS));
   }
 
