@@ -6,7 +6,7 @@ import { Agent } from "undici";
 
 import { PRIORITY } from "../priority.js";
 import { createSourceError } from "../sourceError.js";
-import { createFeedPolicy } from "./feedPolicy.js";
+import { createFeedPolicies } from "./feedPolicy.js";
 import { requestJson } from "./requestJson.js";
 import { createRequestQueue } from "./requestQueue.js";
 
@@ -16,7 +16,7 @@ const DEFAULT_LIMITS = {
   deadlineMs: 8000,
   maxRetryCount: 2,
   retryDelayMs: 200,
-  halfOpenAfterMs: 10_000,
+  halfOpenAfterMs: 1000,
   maxResponseBytes: 8 * 1024 * 1024,
 };
 
@@ -33,12 +33,17 @@ function buildUrl(baseUrl, pathSegments, query) {
   return url;
 }
 
+// In every feed, path parameters start at the third segment or later.
+function getEndpoint(pathSegments) {
+  return pathSegments.slice(0, 2).join("/");
+}
+
 /** Returns the HTTP client of one feed. `budget` is null for a feed that bills nothing. */
 export function createFeedClient({ baseUrl, headers, rateLimit, budget = null, limits, logger }) {
   const { requestTimeoutMs, maxResponseBytes, ...policyLimits } = { ...DEFAULT_LIMITS, ...limits };
   const dispatcher = new Agent({ maxResponseSize: maxResponseBytes });
   const queue = createRequestQueue(rateLimit);
-  const policy = createFeedPolicy(policyLimits, logger);
+  const { getPolicy } = createFeedPolicies(policyLimits, logger);
   const closeController = new AbortController();
   // Every pending call listens to this signal.
   setMaxListeners(Infinity, closeController.signal);
@@ -71,7 +76,7 @@ export function createFeedClient({ baseUrl, headers, rateLimit, budget = null, l
       priority,
     };
     try {
-      return await policy.execute(
+      return await getPolicy(getEndpoint(pathSegments)).execute(
         ({ signal }) => attemptRequest(call, signal),
         closeController.signal,
       );

@@ -85,6 +85,13 @@ test("the circuit breaker closes once the feed has recovered", async (context) =
   assert.deepEqual(await client.fetchJson(["rows"]), ["row"]);
 });
 
+test("an endpoint's open circuit breaker does not block another endpoint", async (context) => {
+  const responders = [...Array(5).fill(respondWithStatus(403)), respondWithSuccess];
+  const { client } = await startStubFeed(context, responders);
+  await failCalls(client, 5);
+  assert.deepEqual(await client.fetchJson(["status"]), ["row"]);
+});
+
 test("rejected queries do not open the circuit breaker for other users", async (context) => {
   const responders = [...Array(8).fill(respondWithStatus(400)), respondWithSuccess];
   const { client } = await startStubFeed(context, responders);

@@ -4,6 +4,7 @@ import {
   DelegateBackoff,
   ExponentialBackoff,
   handleType,
+  noJitterGenerator,
   retry,
   timeout,
   TimeoutStrategy,
@@ -14,6 +15,7 @@ import { FeedRequestError } from "./requestJson.js";
 
 const MAX_AWAITED_RETRY_AFTER_MS = 3000;
 const BREAKER_FAILURE_COUNT = 5;
+const MAX_HALF_OPEN_AFTER_MS = 15_000;
 // These statuses reject one query and say nothing about the feed's health.
 const QUERY_SPECIFIC_STATUS_CODES = [400, 404, 422, 451];
 
@@ -30,15 +32,27 @@ function isFeedFailure({ statusCode }) {
   return !QUERY_SPECIFIC_STATUS_CODES.includes(statusCode);
 }
 
-/** Returns one feed's cockatiel policy. Outermost first: deadline, circuit breakers, retries. */
-export function createFeedPolicy(limits, logger) {
-  const { deadlineMs, maxRetryCount, retryDelayMs, halfOpenAfterMs } = limits;
-  const failureBreaker = circuitBreaker(handleType(FeedRequestError, isFeedFailure), {
+function createFailureBreaker(halfOpenAfterMs, logger) {
+  const breaker = circuitBreaker(handleType(FeedRequestError, isFeedFailure), {
     breaker: new ConsecutiveBreaker(BREAKER_FAILURE_COUNT),
-    halfOpenAfter: halfOpenAfterMs,
+    halfOpenAfter: new ExponentialBackoff({
+      initialDelay: halfOpenAfterMs,
+      maxDelay: MAX_HALF_OPEN_AFTER_MS,
+      generator: noJitterGenerator,
+    }),
   });
-  failureBreaker.onBreak(() => logger.error({ halfOpenAfterMs }, "Feed circuit breaker opened"));
-  failureBreaker.onReset(() => logger.info("Feed circuit breaker closed"));
+  breaker.onBreak(() => logger.error("Feed circuit breaker opened"));
+  breaker.onReset(() => logger.info("Feed circuit breaker closed"));
+  return breaker;
+}
+
+/**
+ * Creates one feed's cockatiel policies. Outermost first: deadline, circuit breakers, retries. Each
+ * endpoint has its own failure breaker, so that failing boards do not block the status.
+ */
+export function createFeedPolicies(limits, logger) {
+  const { deadlineMs, maxRetryCount, retryDelayMs, halfOpenAfterMs } = limits;
+  const policiesByEndpoint = new Map();
 
   // Fails calls immediately for as long as a long Retry-After lasts.
   const retryAfterBreaker = circuitBreaker(handleType(FeedRequestError, hasLongRetryAfter), {
@@ -52,5 +66,15 @@ export function createFeedPolicy(limits, logger) {
   });
 
   const deadlinePolicy = timeout(deadlineMs, TimeoutStrategy.Aggressive);
-  return wrap(deadlinePolicy, failureBreaker, retryAfterBreaker, retryPolicy);
+
+  function getPolicy(endpoint) {
+    if (!policiesByEndpoint.has(endpoint)) {
+      const failureBreaker = createFailureBreaker(halfOpenAfterMs, logger.child({ endpoint }));
+      const policy = wrap(deadlinePolicy, failureBreaker, retryAfterBreaker, retryPolicy);
+      policiesByEndpoint.set(endpoint, policy);
+    }
+    return policiesByEndpoint.get(endpoint);
+  }
+
+  return { getPolicy };
 }

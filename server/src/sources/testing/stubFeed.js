@@ -35,7 +35,7 @@ export async function startStubFeed(testContext, responders, clientOptions = {})
     rateLimit: { requestCount: 10_000, intervalMs: 1000 },
     logger,
     ...clientOptions,
-    limits: { retryDelayMs: 1, ...clientOptions.limits },
+    limits: { retryDelayMs: 1, halfOpenAfterMs: 15_000, ...clientOptions.limits },
   });
   testContext.after(async () => {
     await client.close();
