@@ -1,3 +1,4 @@
+import { getRefreshErrorMessage } from "../format/errorMessages";
 import { useIsOffline } from "../state/hooks/useIsOffline";
 import { useStorageErrorCode } from "../state/hooks/useStorageErrorCode";
 import { ErrorNotice } from "./ErrorNotice";
@@ -9,7 +10,7 @@ export function StorageNotice() {
 }
 
 /** Says why the flights on screen may be stale or unsaved: offline, a failed refresh or storage. */
-export function SyncNotices({ refreshErrorCode, onRetry }) {
+export function SyncNotices({ refreshErrorCode, failedLeg, onRetry }) {
   const isOffline = useIsOffline();
   const hasRefreshFailed = !isOffline && refreshErrorCode !== null;
 
@@ -25,7 +26,11 @@ export function SyncNotices({ refreshErrorCode, onRetry }) {
         />
       )}
       {hasRefreshFailed && (
-        <ErrorNotice errorCode={refreshErrorCode} tone="watch" onRetry={onRetry} />
+        <Notice
+          {...getRefreshErrorMessage(refreshErrorCode, failedLeg)}
+          tone="watch"
+          onRetry={onRetry}
+        />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { formatFlightCode } from "@chocks/core/flightCode";
 import { MAX_SAVED_FLIGHTS } from "@chocks/core/limits";
 import { MAX_DAYS_AHEAD } from "@chocks/core/serviceDate";
 
@@ -75,4 +76,12 @@ const MESSAGE_BY_ERROR_CODE = {
 /** Returns `{ title, detail }` for an ApiError code. An unrecognised code reads as internal_error. */
 export function getErrorMessage(errorCode) {
   return MESSAGE_BY_ERROR_CODE[errorCode] ?? MESSAGE_BY_ERROR_CODE.internal_error;
+}
+
+/** Like `getErrorMessage`, for a failed refresh of the saved `leg`. */
+export function getRefreshErrorMessage(errorCode, leg) {
+  const message = getErrorMessage(errorCode);
+  if (errorCode !== "flight_not_found") return message;
+  const detail = `${formatFlightCode(leg)} is no longer listed. Ask the airline whether it has changed.`;
+  return { ...message, detail };
 }

@@ -75,7 +75,7 @@ function FlightDetail({ entry, isDuplicate }) {
               detail="A flight is saved once for each date. To follow another leg, delete this one first."
             />
           )}
-          <SyncNotices refreshErrorCode={errorCode} onRetry={refresh} />
+          <SyncNotices refreshErrorCode={errorCode} failedLeg={entry.leg} onRetry={refresh} />
           {areAlertsBlocked && (
             <AppText variant="caption">
               Alerts are off because notifications are blocked. See Settings to allow them.

@@ -20,7 +20,8 @@ const INITIAL_ROW_COUNT = 5;
 
 export function MyFlightsScreen({ navigation }) {
   const entries = useSavedFlights();
-  const { refresh, errorCode } = useRefreshAllFlights();
+  const { refresh, errorCode, failedFlightId } = useRefreshAllFlights();
+  const failedLeg = entries.find(({ flight }) => flight.id === failedFlightId)?.leg;
   const items = useMemo(() => buildListItems(entries), [entries]);
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -44,7 +45,7 @@ export function MyFlightsScreen({ navigation }) {
         </View>
         {entries.length > 0 && <AppText variant="reason">{summarizeFlights(entries)}</AppText>}
       </TabHeader>
-      <SyncNotices refreshErrorCode={errorCode} onRetry={refresh} />
+      <SyncNotices refreshErrorCode={errorCode} failedLeg={failedLeg} onRetry={refresh} />
     </View>
   );
 

@@ -3,6 +3,7 @@ import { MS_PER_DAY, MS_PER_MINUTE } from "@chocks/core/time";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
+import { createMockApi } from "../testing/mockApi";
 import { setNetworkState } from "../testing/mockDevice";
 import { pressControl, renderAppShell } from "../testing/renderAppShell";
 import { advanceTime, runAction } from "../testing/renderWithServices";
@@ -48,6 +49,14 @@ test("a completed flight whose arrival was never seen does not read On time", as
   await renderAppShell();
 
   expect(getRow()).toHaveTextContent(/ORD → DENCompleted/);
+});
+
+test("a saved flight that the server no longer finds is named", async () => {
+  const reports = [buildReport(), buildReport({ leg: { flightNumber: "456" } })];
+
+  await renderAppShell({ reports, api: createMockApi({ reports: [reports[0]] }) });
+
+  expect(screen.getByText(/^XY 456 is no longer listed/)).toBeOnTheScreen();
 });
 
 test("going offline shows the banner", async () => {

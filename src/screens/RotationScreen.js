@@ -30,7 +30,7 @@ function Rotation({ entry: { flight, leg, report } }) {
           <Title text="Your aircraft's" emphasis="day" headingLevel={1} />
           <AppText variant="reason">{describeRotation(rotation)}</AppText>
         </View>
-        <SyncNotices refreshErrorCode={errorCode} onRetry={refresh} />
+        <SyncNotices refreshErrorCode={errorCode} failedLeg={leg} onRetry={refresh} />
         {rotation.length > 0 && (
           <Section title="Rotation">
             <View role="list">

@@ -9,22 +9,28 @@ function selectActiveFlightIds(state) {
   return selectActiveEntries(state).map(({ flight }) => flight.id);
 }
 
-function findErrorCode(results) {
-  return results.find((result) => result.error)?.error.code ?? null;
+function findFirstFailure(results) {
+  const failedIndex = results.findIndex((result) => result.error);
+  return { failedIndex, errorCode: results[failedIndex]?.error.code ?? null };
 }
 
-/** Refreshes every active flight on `refresh()`. `errorCode` is that of the first failed flight. */
+/** Refreshes every active flight on `refresh()`. `errorCode` is that of `failedFlightId`. */
 export function useRefreshAllFlights() {
   const services = useServices();
   const flightIds = useSelector(selectActiveFlightIds, shallowEqual);
-  const errorCode = useQueries({
+  const { failedIndex, errorCode } = useQueries({
     // Disabled observers read the queries' state without starting requests.
     queries: flightIds.map((id) => ({ ...getReportQueryOptions(services, id), enabled: false })),
-    combine: findErrorCode,
+    combine: findFirstFailure,
   });
   const { mutateAsync, isPending } = useMutation({
     mutationFn: () => Promise.all(flightIds.map((id) => refreshFlight(services, id))),
   });
 
-  return { refresh: () => mutateAsync(), isRefreshing: isPending, errorCode };
+  return {
+    refresh: () => mutateAsync(),
+    isRefreshing: isPending,
+    errorCode,
+    failedFlightId: flightIds[failedIndex] ?? null,
+  };
 }
