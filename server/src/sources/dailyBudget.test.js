@@ -62,7 +62,7 @@ for (const [spentUnits, refusedPriority, acceptedPriority] of [
 }
 
 test("retries are counted, and stop at the cap", async (context) => {
-  const { client, requests } = await startStubFeed(context, [respondWithStatus(503)], {
+  const { client, requests } = await startStubFeed(context, [respondWithStatus(500)], {
     budget: createBudget(4),
   });
   await assert.rejects(client.fetchJson(["rows"], CALL_OPTIONS), EXHAUSTED);
@@ -79,3 +79,13 @@ test("a call that times out in the queue is refunded", async (context) => {
   await assert.rejects(client.fetchJson(["queued"], CALL_OPTIONS), { code: "source_timeout" });
   await assert.doesNotReject(waitUntil(async () => (await readSpentUnits()) === 2));
 });
+
+for (const statusCode of [401, 503]) {
+  test(`a request that the feed refuses with ${statusCode} is refunded`, async (context) => {
+    const { client } = await startStubFeed(context, [respondWithStatus(statusCode)], {
+      budget: createBudget(100),
+    });
+    await assert.rejects(client.fetchJson(["rows"], CALL_OPTIONS), { code: "source_failed" });
+    assert.equal(await readSpentUnits(), 0);
+  });
+}

@@ -61,7 +61,7 @@ export function createFeedClient({ baseUrl, headers, rateLimit, budget = null, l
       return await queue.enqueueRequest(sendRequest, { priority, signal });
     } catch (error) {
       if (error.retryAfterMs > 0) queue.pauseRequests(error.retryAfterMs);
-      if (!wasSent) await reservation?.refund();
+      if (!wasSent || error.isRefused) await reservation?.refund();
       throw error;
     }
   }

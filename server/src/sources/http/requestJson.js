@@ -1,17 +1,26 @@
 import { TaskCancelledError, timeout, TimeoutStrategy } from "cockatiel";
 import { request } from "undici";
 
-/** One failed HTTP request. It holds no URL, header or body text, so it is safe to log. */
+/**
+ * One failed HTTP request. It holds no URL, header or body text, so it is safe to log. `isRefused`
+ * means that the feed did not process the request.
+ */
 export class FeedRequestError extends Error {
-  constructor(message, { statusCode = null, retryAfterMs = null, isTimeout = false } = {}) {
+  constructor(
+    message,
+    { statusCode = null, retryAfterMs = null, isTimeout = false, isRefused = false },
+  ) {
     super(message);
     this.name = "FeedRequestError";
     this.statusCode = statusCode;
     this.retryAfterMs = retryAfterMs;
     this.isTimeout = isTimeout;
+    this.isRefused = isRefused;
   }
 }
 
+const REFUSAL_STATUS_CODES = [401, 403, 429, 503];
+const CONNECTION_ERROR_CODES = ["EAI_AGAIN", "ECONNREFUSED", "ENETUNREACH", "ENOTFOUND"];
 const DEFAULT_RETRY_AFTER_MS = 1000;
 const MAX_RETRY_AFTER_MS = 3_600_000;
 
@@ -35,7 +44,8 @@ async function fetchResponse(url, { timeoutMs, signal, headers, dispatcher }) {
     if (error instanceof TaskCancelledError) {
       throw new FeedRequestError(`No response within ${timeoutMs} ms`, { isTimeout: true });
     }
-    throw new FeedRequestError(`Transport error ${error.code ?? error.name}`);
+    const isRefused = CONNECTION_ERROR_CODES.includes(error.code);
+    throw new FeedRequestError(`Transport error ${error.code ?? error.name}`, { isRefused });
   }
 }
 
@@ -46,7 +56,12 @@ export async function requestJson(url, { noContentBody, ...requestOptions }) {
   if (statusCode === 204) return noContentBody;
   if (statusCode !== 200) {
     const retryAfterMs = getRetryAfterMs(response);
-    throw new FeedRequestError(`HTTP status ${statusCode}`, { statusCode, retryAfterMs });
+    const isRefused = REFUSAL_STATUS_CODES.includes(statusCode);
+    throw new FeedRequestError(`HTTP status ${statusCode}`, {
+      statusCode,
+      retryAfterMs,
+      isRefused,
+    });
   }
   try {
     return JSON.parse(text);
