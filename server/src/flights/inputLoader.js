@@ -29,7 +29,7 @@ export function createInputLoader(dependencies) {
 
   /** Resolves to false after `timeoutMs`. The late fetches continue and serve the next report. */
   async function refreshRecords(requests, timeoutMs) {
-    const refreshes = requests.filter(Boolean).map(cache.fetchEntry);
+    const refreshes = requests.filter(Boolean).filter(cache.needsRefresh).map(cache.fetchEntry);
     if (refreshes.length === 0) return true;
     const entries = await pTimeout(Promise.all(refreshes), {
       milliseconds: timeoutMs,

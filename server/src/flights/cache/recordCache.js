@@ -54,11 +54,15 @@ export function createRecordCache(
     ignoreFetchAbort: true,
   });
 
+  /** Returns false while the record in memory is fresh or its retry delay lasts. */
+  function needsRefresh(request) {
+    const entry = entries.peek(request.key);
+    return entry === undefined || (!isFresh(entry.record, request) && clock.now() >= entry.retryAt);
+  }
+
   /** Resolves to `{ record, error }`. After a failure, `record` is the last good one or null. */
   function fetchEntry(request) {
-    const entry = entries.peek(request.key);
-    const isCurrent = entry && (isFresh(entry.record, request) || clock.now() < entry.retryAt);
-    return entries.fetch(request.key, { context: request, forceRefresh: !isCurrent });
+    return entries.fetch(request.key, { context: request, forceRefresh: needsRefresh(request) });
   }
 
   /** Returns the last good record in memory, or null, without fetching. */
@@ -66,5 +70,5 @@ export function createRecordCache(
     return entries.peek(key)?.record ?? null;
   }
 
-  return { fetchEntry, peekRecord };
+  return { needsRefresh, fetchEntry, peekRecord };
 }

@@ -6,12 +6,10 @@ import {
   handleType,
   noJitterGenerator,
   retry,
-  timeout,
-  TimeoutStrategy,
   wrap,
 } from "cockatiel";
 
-import { FeedRequestError } from "./requestJson.js";
+import { createTimeoutPolicy, FeedRequestError } from "./requestJson.js";
 
 const MAX_AWAITED_RETRY_AFTER_MS = 3000;
 const BREAKER_FAILURE_COUNT = 5;
@@ -65,7 +63,7 @@ export function createFeedPolicies(limits, logger) {
     backoff: new ExponentialBackoff({ initialDelay: retryDelayMs }),
   });
 
-  const deadlinePolicy = timeout(deadlineMs, TimeoutStrategy.Aggressive);
+  const deadlinePolicy = createTimeoutPolicy(deadlineMs);
 
   function getPolicy(endpoint) {
     if (!policiesByEndpoint.has(endpoint)) {

@@ -32,9 +32,14 @@ function getRetryAfterMs({ statusCode, headers }) {
   return Math.min(Math.max(delayMs, 0), MAX_RETRY_AFTER_MS);
 }
 
+/** The default policy also aborts its signal after a success, which builds a DOMException. */
+export function createTimeoutPolicy(timeoutMs) {
+  return timeout(timeoutMs, { strategy: TimeoutStrategy.Aggressive, abortOnReturn: false });
+}
+
 async function fetchResponse(url, { timeoutMs, signal, headers, dispatcher }) {
   try {
-    return await timeout(timeoutMs, TimeoutStrategy.Aggressive).execute(async (context) => {
+    return await createTimeoutPolicy(timeoutMs).execute(async (context) => {
       // undici's request() follows no redirect, so the key header never reaches another host.
       const response = await request(url, { headers, dispatcher, signal: context.signal });
       return { ...response, text: await response.body.text() };
