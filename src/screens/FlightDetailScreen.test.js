@@ -86,6 +86,17 @@ test("a failed refresh keeps the forecast and offers a retry", async () => {
   expect(screen.getByRole("meter")).toHaveAccessibilityValue({ now: 18 });
 });
 
+test("a retry shows that it is in progress", async () => {
+  const { api } = await renderFlightDetail(buildReport());
+  api.fetchReport.mockRejectedValue(new ApiError("timeout", "Simulated timeout"));
+  await pressControl("Refresh");
+  api.fetchReport.mockReturnValue(new Promise(() => {}));
+
+  await pressControl("Try again");
+
+  expect(screen.getByText("Trying again…")).toBeOnTheScreen();
+});
+
 test("the Alerts toggle turns the flight's alerts off", async () => {
   await renderFlightDetail(buildReport());
 

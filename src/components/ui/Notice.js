@@ -1,4 +1,5 @@
 import { clsx } from "clsx";
+import { useState } from "react";
 import { View } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -6,6 +7,19 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { TextButton } from "./TextButton";
 import { TONE_CLASSES } from "./tones";
+
+function RetryButton({ onRetry }) {
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  async function handlePress() {
+    if (isRetrying) return;
+    setIsRetrying(true);
+    await onRetry();
+    setIsRetrying(false);
+  }
+
+  return <TextButton label={isRetrying ? "Trying again…" : "Try again"} onPress={handlePress} />;
+}
 
 /** An inline message. It has a "Try again" button when `onRetry` is given. */
 export function Notice({ title, detail, tone, iconName = "alert-circle-outline", onRetry }) {
@@ -24,7 +38,7 @@ export function Notice({ title, detail, tone, iconName = "alert-circle-outline",
           <AppText variant="strong">{title}</AppText>
           <AppText variant="caption">{detail}</AppText>
         </View>
-        {onRetry && <TextButton label="Try again" onPress={() => onRetry()} />}
+        {onRetry && <RetryButton onRetry={onRetry} />}
       </View>
     </View>
   );
