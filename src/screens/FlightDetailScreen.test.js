@@ -1,5 +1,6 @@
 import { ApiError } from "@chocks/core/apiError";
-import { buildReport } from "@chocks/core/testing/buildReport";
+import { buildReport, LINEAR_DELAY_CURVE } from "@chocks/core/testing/buildReport";
+import { MS_PER_MINUTE } from "@chocks/core/time";
 import { screen } from "@testing-library/react-native";
 
 import { createMockPush } from "../testing/mockPush";
@@ -57,6 +58,14 @@ test("the gauge has a text equivalent", async () => {
   await renderFlightDetail(DELAYED_REPORT);
 
   expect(screen.getByRole("meter")).toHaveAccessibilityValue({ text: "18%, High confidence" });
+});
+
+test("an arrival window from a 70-minute-old prediction is labelled", async () => {
+  jest.setSystemTime(Date.now() + 70 * MS_PER_MINUTE);
+
+  await renderFlightDetail(buildReport({ prediction: { delayCurve: LINEAR_DELAY_CURVE } }));
+
+  expect(screen.getByLabelText("Status")).toHaveTextContent(/8 times in 10.*May be outdated/);
 });
 
 test("after arrival the outcome replaces the gauge", async () => {

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { formatTimeRange } from "../../format/times";
 import { useIsOutdated } from "../../hooks/useIsOutdated";
+import { OutdatedLabel } from "../OutdatedLabel";
 import { AppText } from "../ui/AppText";
 import { Divider } from "../ui/Card";
 
@@ -24,6 +25,7 @@ export function ArrivalWindow({ report, clockOptions }) {
         <AppText variant="prose" tone={isOutdated ? "muted" : "ink"}>
           8 times in 10, at the gate between {earliest} and {latest}.
         </AppText>
+        {isOutdated && <OutdatedLabel />}
       </View>
     </>
   );

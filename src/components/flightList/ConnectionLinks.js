@@ -2,8 +2,8 @@ import { clsx } from "clsx";
 import { View } from "react-native";
 
 import { describeConnection } from "../../format/connection";
-import { OUTDATED_LABEL } from "../../format/text";
 import { useIsOutdated } from "../../hooks/useIsOutdated";
+import { OutdatedLabel } from "../OutdatedLabel";
 import { AppText } from "../ui/AppText";
 import { Rating } from "../ui/DetailRow";
 import { TimelineRail } from "../ui/TimelineItem";
@@ -36,11 +36,7 @@ function ConnectionLink({ connection, arrivingReport, departingLeg, isRailStart 
           )}
         </View>
         <AppText variant="caption">{detail}</AppText>
-        {hasOdds && isOutdated && (
-          <AppText variant="captionStrong" tone="watch">
-            {OUTDATED_LABEL}
-          </AppText>
-        )}
+        {hasOdds && isOutdated && <OutdatedLabel />}
       </View>
     </View>
   );

@@ -4,7 +4,8 @@ import { ScopedTheme } from "uniwind";
 
 import { formatAirportPair, formatCityPair } from "../../format/route";
 import { getProbabilityTone } from "../../format/status";
-import { joinDetails, OUTDATED_LABEL } from "../../format/text";
+import { joinDetails } from "../../format/text";
+import { OutdatedLabel } from "../OutdatedLabel";
 import { RouteTitle } from "../RouteTitle";
 import { StatusChip } from "../StatusChip";
 import { AppText } from "../ui/AppText";
@@ -40,11 +41,7 @@ function CardFooter({ row, children }) {
     <View className="flex-row items-end gap-3">
       <View className="flex-1">
         {children}
-        {row.isOutdated && (
-          <AppText variant="captionStrong" tone="watch">
-            {OUTDATED_LABEL}
-          </AppText>
-        )}
+        {row.isOutdated && <OutdatedLabel />}
       </View>
       {row.onTimeProb !== null && (
         <OddsFigure
