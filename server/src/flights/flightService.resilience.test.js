@@ -166,13 +166,22 @@ describe("the flight's own status", () => {
     assert.equal(await service.getReport(LEG_ID), report);
   });
 
-  test("a leg that vanishes from the feed is kept for 6 hours", async () => {
+  test("one empty response does not remove a leg that was last fetched days ago", async () => {
     const { service, feed, clock } = await createServiceFixture(database);
+    clock.setRelativeTime(-20_000);
     const { snapshot } = await service.getReport(LEG_ID);
     feed.flights = [];
-    clock.advanceMinutes(10);
+    clock.setRelativeTime(-10_000);
     assert.equal((await service.getReport(LEG_ID)).snapshot.fetchedAt, snapshot.fetchedAt);
-    clock.advanceMinutes(350);
+  });
+
+  test("a leg that the feed has omitted for 6 hours is flight_not_found", async () => {
+    const { service, feed, clock } = await createServiceFixture(database);
+    await service.getReport(LEG_ID);
+    feed.flights = [];
+    clock.advanceMinutes(10);
+    await service.getReport(LEG_ID);
+    clock.advanceMinutes(360);
     await assert.rejects(service.getReport(LEG_ID), { code: "flight_not_found" });
   });
 });

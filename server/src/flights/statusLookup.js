@@ -39,8 +39,8 @@ function mergeStatuses(previousStatuses, flights, now) {
   });
   const missingStatuses = previousStatuses
     .filter(({ flight }) => findStatus(statuses, flight.origin.iata) === null)
-    .filter(({ fetchedAt }) => now - fetchedAt < MISSING_LEG_RETENTION_MS)
-    .map((status) => ({ ...status, missingAt: now }));
+    .map((status) => ({ ...status, missingSince: status.missingSince ?? now, missingAt: now }))
+    .filter(({ missingSince }) => now - missingSince < MISSING_LEG_RETENTION_MS);
   return [...statuses, ...missingStatuses].sort(
     (first, second) => first.flight.schedDep - second.flight.schedDep,
   );
@@ -69,8 +69,9 @@ export function createStatusLookup(dependencies) {
     retryDelayMs: 0,
   });
 
-  function getStatusExpiryTime({ flight, fetchedAt, missingAt }) {
-    return getExpiryTime(buildSnapshot({ flight, fetchedAt: missingAt ?? fetchedAt }), config);
+  function getStatusExpiryTime({ flight, fetchedAt, missingAt, missingSince = Infinity }) {
+    const snapshot = buildSnapshot({ flight, fetchedAt: missingAt ?? fetchedAt });
+    return Math.min(getExpiryTime(snapshot, config), missingSince + MISSING_LEG_RETENTION_MS);
   }
 
   /** With `originIata`, only that leg determines the expiry time. Otherwise all legs do. */
