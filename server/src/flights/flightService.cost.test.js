@@ -67,19 +67,29 @@ test("a miss is cached for every origin", async () => {
   const { service, feed, sources, clock } = await createServiceFixture(database);
   feed.flights = [];
   await assert.rejects(service.findLegs(LEG_QUERY));
-  clock.advanceMinutes(30);
+  clock.advanceMinutes(5);
   await assert.rejects(service.getReport(LEG_ID));
   await assert.rejects(service.getReport("UA-1542-2027-01-07-SFO"));
   assert.deepEqual(drainCallCounts(sources), { fetchFlightsByNumber: 1 });
 });
 
-test("a miss expires after an hour", async () => {
+test("a miss on a flight that departs today expires after 10 minutes", async () => {
   const { service, feed, clock } = await createServiceFixture(database);
   feed.flights = [];
   await assert.rejects(service.findLegs(LEG_QUERY));
   feed.flights = [buildFlight()];
-  clock.advanceMinutes(60);
+  clock.advanceMinutes(10);
   assert.equal((await service.findLegs(LEG_QUERY)).length, 1);
+});
+
+test("a miss on a distant date is cached for hours", async () => {
+  const { service, feed, sources, clock } = await createServiceFixture(database);
+  feed.flights = [];
+  clock.setRelativeTime(-20_000);
+  await assert.rejects(service.findLegs(LEG_QUERY));
+  clock.advanceMinutes(300);
+  await assert.rejects(service.findLegs(LEG_QUERY));
+  assert.deepEqual(drainCallCounts(sources), { fetchFlightsByNumber: 1 });
 });
 
 test("flights between the same airports share the airport data", async () => {

@@ -13,6 +13,8 @@ const DISTANT_TIERS = [
 ];
 const SETTLED_MAX_AGE_MS = MS_PER_HOUR;
 const COMPLETED_MAX_AGE_MS = 6 * MS_PER_HOUR;
+const NEAR_DATE_MISS_MAX_AGE_MS = 10 * MS_PER_MINUTE;
+const DISTANT_DATE_MISS_MAX_AGE_MS = 6 * MS_PER_HOUR;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 function isSettled({ status }) {
@@ -44,6 +46,12 @@ export function getMaxReportAgeMs(snapshot, now, { freshSeconds, maxAgeSeconds }
 export function getExpiryTime(snapshot, config) {
   const fetchedAt = Date.parse(snapshot.fetchedAt);
   return fetchedAt + getMaxReportAgeMs(snapshot, fetchedAt, config);
+}
+
+/** Returns how long "not found" is cached. A false miss matters most close to departure. */
+export function getMissMaxAgeMs(serviceDate, now) {
+  const isNear = Date.parse(serviceDate) - now <= 2 * MS_PER_DAY;
+  return isNear ? NEAR_DATE_MISS_MAX_AGE_MS : DISTANT_DATE_MISS_MAX_AGE_MS;
 }
 
 /** Returns how long the outcome of a failed refresh is reused before the source is called again. */

@@ -6,11 +6,10 @@ import { PRIORITY } from "../sources/priority.js";
 import { buildSnapshot } from "./buildSnapshot.js";
 import { createRecordCache } from "./cache/recordCache.js";
 import { hasLiveData } from "./flightRecord.js";
-import { getExpiryTime, isInLiveWindow } from "./freshness.js";
+import { getExpiryTime, getMissMaxAgeMs, isInLiveWindow } from "./freshness.js";
 import { mergeFlight } from "./mergeFlight.js";
 
 const MAX_CACHE_SIZE = 30_000;
-const MISS_MAX_AGE_MS = MS_PER_HOUR;
 // A leg that vanishes from the feed counts as a gap in the feed for this long, then as removed.
 const MISSING_LEG_RETENTION_MS = 6 * MS_PER_HOUR;
 
@@ -82,7 +81,7 @@ export function createStatusLookup(dependencies) {
         const statuses = value.filter(
           ({ flight }) => originIata === null || flight.origin.iata === originIata,
         );
-        if (statuses.length === 0) return fetchedAt + MISS_MAX_AGE_MS;
+        if (statuses.length === 0) return fetchedAt + getMissMaxAgeMs(query.serviceDate, fetchedAt);
         return Math.min(...statuses.map(getStatusExpiryTime));
       },
       async fetchValue(previousStatuses) {
