@@ -11,21 +11,24 @@ const DISTANT_TIERS = [
   { endsBeforeDepartureMs: 6 * MS_PER_HOUR, maxAgeMs: 2 * MS_PER_HOUR },
   { endsBeforeDepartureMs: LIVE_WINDOW_MS, maxAgeMs: 30 * MS_PER_MINUTE },
 ];
-const SETTLED_MAX_AGE_MS = MS_PER_HOUR;
+const FINAL_STATUS_MAX_AGE_MS = MS_PER_HOUR;
 const COMPLETED_MAX_AGE_MS = 6 * MS_PER_HOUR;
 const NEAR_DATE_MISS_MAX_AGE_MS = 10 * MS_PER_MINUTE;
 const DISTANT_DATE_MISS_MAX_AGE_MS = 6 * MS_PER_HOUR;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-function isSettled({ status }) {
-  return status === "arrived" || status === "cancelled";
+// An airline can withdraw a cancellation, which matters until the scheduled departure.
+function isFinal({ status, schedDep }, now) {
+  return status === "arrived" || (status === "cancelled" && now >= Date.parse(schedDep));
 }
 
 /** Returns whether FRESH_SECONDS applies: from 3 hours before departure until arrival. */
 export function isInLiveWindow(snapshot, now) {
   const timeToDepartureMs = Date.parse(snapshot.schedDep) - now;
   return (
-    timeToDepartureMs <= LIVE_WINDOW_MS && !isSettled(snapshot) && now < getCompletionTime(snapshot)
+    timeToDepartureMs <= LIVE_WINDOW_MS &&
+    !isFinal(snapshot, now) &&
+    now < getCompletionTime(snapshot)
   );
 }
 
@@ -33,7 +36,7 @@ function getRelaxedMaxAgeMs(snapshot, now) {
   const timeToDepartureMs = Date.parse(snapshot.schedDep) - now;
   const tier = DISTANT_TIERS.find((entry) => timeToDepartureMs > entry.endsBeforeDepartureMs);
   if (tier) return Math.min(tier.maxAgeMs, timeToDepartureMs - tier.endsBeforeDepartureMs);
-  return now < getCompletionTime(snapshot) ? SETTLED_MAX_AGE_MS : COMPLETED_MAX_AGE_MS;
+  return now < getCompletionTime(snapshot) ? FINAL_STATUS_MAX_AGE_MS : COMPLETED_MAX_AGE_MS;
 }
 
 /** Returns how long a status that is fetched at `now` stays fresh, for requests and for watches. */

@@ -38,6 +38,10 @@ test("no earlier status stays fresh more than freshSeconds into the last 3 hours
   fc.assert(property, { seed: 1, numRuns: 500 });
 });
 
+test("freshSeconds applies to a cancelled flight until its scheduled departure", () => {
+  assert.equal(getMaxAgeMin(-60, { phase: "cancelled" }), 3);
+});
+
 for (const phase of ["arrived", "cancelled"]) {
   test(`the status "${phase}" stays fresh for an hour`, () => {
     assert.equal(getMaxAgeMin(170, { phase }), 60);
