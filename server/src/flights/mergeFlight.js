@@ -12,7 +12,8 @@ const DETAIL_FIELDS = [
   "registration",
 ];
 const ACTUAL_FIELDS = ["actDep", "actTakeoff", "actLanding", "actArr", "diversionAirport"];
-const STATUS_FIELDS = ["phase", "liveUpdatedAt", "estDep", "estArr", ...ACTUAL_FIELDS];
+const STATUS_FIELDS = ["phase", "liveUpdatedAt", ...ACTUAL_FIELDS];
+const ESTIMATE_FIELDS = ["estDep", "estArr"];
 
 function pickKnownValues(fieldNames, preferred, fallback) {
   return Object.fromEntries(fieldNames.map((name) => [name, preferred[name] ?? fallback[name]]));
@@ -23,7 +24,10 @@ function mergeStatus(previous, current) {
   if (current.schedDep !== previous.schedDep) return {};
   // The previous `liveUpdatedAt` is kept too, so the retained status ages like any silent report.
   if (!hasLiveData(current) && hasLiveData(previous)) {
-    return pickKnownValues(STATUS_FIELDS, previous, current);
+    return {
+      ...pickKnownValues(STATUS_FIELDS, previous, current),
+      ...pickKnownValues(ESTIMATE_FIELDS, current, previous),
+    };
   }
   // Estimates are not retained: their absence from live data is how a delay is withdrawn.
   if (current.phase === previous.phase) return pickKnownValues(ACTUAL_FIELDS, current, previous);

@@ -23,6 +23,11 @@ test("keeps a dropped status with its estimate and its age", () => {
   assert.deepEqual(mergeFields(DELAYED, { phase: null }), buildFlight(DELAYED));
 });
 
+test("takes a new estimate that comes without a status", () => {
+  const estDep = getRelativeTime(90);
+  assert.equal(mergeFields(DELAYED, { phase: null, estDep }).estDep, estDep);
+});
+
 test("keeps a cancellation when the feed reverts to the timetable", () => {
   assert.equal(mergeFields({ phase: "cancelled" }, {}).phase, "cancelled");
 });
