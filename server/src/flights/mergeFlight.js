@@ -1,4 +1,5 @@
 // The feed sometimes omits a value that it reported before and reports again afterwards.
+import { findAircraftType } from "../aircraft/aircraftTypes.js";
 import { hasLeftGate } from "./flightProgress.js";
 import { hasLiveData } from "./flightRecord.js";
 
@@ -9,8 +10,8 @@ const DETAIL_FIELDS = [
   "arrGate",
   "depTerminal",
   "arrTerminal",
-  "registration",
 ];
+const AIRCRAFT_FIELDS = ["registration", "aircraftModel"];
 const ACTUAL_FIELDS = ["actDep", "actTakeoff", "actLanding", "actArr", "diversionAirport"];
 const STATUS_FIELDS = ["phase", "liveUpdatedAt", ...ACTUAL_FIELDS];
 const ESTIMATE_FIELDS = ["estDep", "estArr"];
@@ -34,14 +35,27 @@ function mergeStatus(previous, current) {
   return hasLeftGate(current) ? pickKnownValues(["actDep"], current, previous) : {};
 }
 
+/** A family such as "Boeing 737" does not differ from its variants, nor does an unknown model. */
+function hasDifferentType(previous, current) {
+  const [previousName, currentName] = [previous, current].map(
+    ({ aircraftModel }) =>
+      findAircraftType({ typeCode: null, model: aircraftModel })?.typeName ?? "",
+  );
+  return !previousName.startsWith(currentName) && !currentName.startsWith(previousName);
+}
+
+/** In a swap, live data can name the new type before it names the new registration. */
+function isAircraftSwapped(previous, current) {
+  if (current.registration !== null) return current.registration !== previous.registration;
+  return hasLiveData(current) && hasDifferentType(previous, current);
+}
+
 /** Returns `current` with the values that the feed dropped since `previous` filled in. */
 export function mergeFlight(previous, current) {
-  const details = pickKnownValues(DETAIL_FIELDS, current, previous);
-  const isSameAircraft = details.registration === previous.registration;
+  const aircraftFields = isAircraftSwapped(previous, current) ? [] : AIRCRAFT_FIELDS;
   return {
     ...current,
-    ...details,
+    ...pickKnownValues([...DETAIL_FIELDS, ...aircraftFields], current, previous),
     ...mergeStatus(previous, current),
-    aircraftModel: current.aircraftModel ?? (isSameAircraft ? previous.aircraftModel : null),
   };
 }

@@ -63,3 +63,13 @@ test("a swapped aircraft does not inherit the previous model", () => {
     null,
   );
 });
+
+test("live data with another type and no registration discards the previous registration", () => {
+  const current = { ...LIVE, registration: null, aircraftModel: "Airbus A320" };
+  assert.equal(mergeFields({ aircraftModel: "Boeing 737-900" }, current).registration, null);
+});
+
+test("a less specific model keeps the previous registration", () => {
+  const current = { ...LIVE, registration: null, aircraftModel: "Boeing 737" };
+  assert.equal(mergeFields({ aircraftModel: "Boeing 737-900" }, current).registration, "N37502");
+});
