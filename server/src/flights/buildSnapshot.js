@@ -31,7 +31,7 @@ export function buildSnapshot({ flight, fetchedAt, inbound = null }) {
   const areEstimatesObsolete = isPostedDepartureObsolete(flight);
   return {
     flightId: getLegId(flight),
-    ...describeStatus(flight),
+    ...describeStatus(flight, fetchedAt),
     schedDep: formatLocalTime(flight.schedDep, origin.timeZone),
     estDep: areEstimatesObsolete ? null : formatLocalTime(flight.estDep, origin.timeZone),
     actDep: formatLocalTime(flight.actDep, origin.timeZone),

@@ -2,7 +2,7 @@ import { deriveStatus, getDepartureTime, isLate } from "@chocks/core/status";
 import { getMinutesBetween } from "@chocks/core/time";
 
 import { hasLeftGate } from "./flightProgress.js";
-import { hasLiveData } from "./flightRecord.js";
+import { hasFreshLiveReport, hasLiveData } from "./flightRecord.js";
 
 /**
  * Returns whether a live report showed `flight` at the gate 15 minutes or more after its posted
@@ -22,14 +22,23 @@ function getDepartureDelayMin(flight) {
   return hasLiveData(flight) && (phase === "scheduled" || phase === "boarding") ? 0 : null;
 }
 
-/** Returns the API status of a Flight and its delays, which compare gate times only. */
-export function describeStatus(flight) {
+/** Once its departure is 15 minutes past, an old report no longer shows that a flight is on time. */
+function isDepartureUnknown(flight, now) {
+  return (
+    isLate(getMinutesBetween(getDepartureTime(flight), now)) && !hasFreshLiveReport(flight, now)
+  );
+}
+
+/** Returns the API status of a Flight at `now` and its delays, which compare gate times only. */
+export function describeStatus(flight, now) {
   const depDelayMin = getDepartureDelayMin(flight);
+  const status = deriveStatus(flight.phase ?? "scheduled", depDelayMin);
+  const isUnknown = status === "scheduled" && isDepartureUnknown(flight, now);
   const postedArrival = isPostedDepartureObsolete(flight) ? null : flight.estArr;
   return {
-    status: deriveStatus(flight.phase ?? "scheduled", depDelayMin),
-    isLive: hasLiveData(flight),
-    depDelayMin,
+    status,
+    isLive: !isUnknown && hasLiveData(flight),
+    depDelayMin: isUnknown ? null : depDelayMin,
     arrDelayMin: getMinutesBetween(flight.schedArr, flight.actArr ?? postedArrival),
   };
 }

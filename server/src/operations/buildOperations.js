@@ -9,7 +9,7 @@ import { formatLocalTime } from "../reference/localTime.js";
 import { estimateCrewDuty } from "./estimateCrewDuty.js";
 import { projectRotation } from "./projectRotation.js";
 
-function buildRotationLeg(leg, trackedFlight) {
+function buildRotationLeg(leg, { flight, now }) {
   const { origin, destination } = leg;
   return {
     code: formatFlightCode(leg),
@@ -19,8 +19,8 @@ function buildRotationLeg(leg, trackedFlight) {
     toCity: destination.city,
     dep: formatLocalTime(getDepartureTime(leg), origin.timeZone),
     arr: formatLocalTime(getArrivalTime(leg), destination.timeZone),
-    ...describeStatus(leg),
-    isTrackedLeg: leg === trackedFlight,
+    ...describeStatus(leg, now),
+    isTrackedLeg: leg === flight,
   };
 }
 
@@ -35,7 +35,7 @@ export function buildOperations(facts) {
   const isAircraftKnown = inbound !== null || findFlightAircraftType(facts) !== null;
   return {
     flightId: getLegId(flight),
-    inbound: inbound === null ? null : buildRotationLeg(inbound, flight),
+    inbound: inbound === null ? null : buildRotationLeg(inbound, facts),
     inboundPredictedArr: formatLocalTime(projection.inboundPredictedArr, flight.origin.timeZone),
     isOvernightStay,
     plannedTurnMin: isOvernightStay ? null : projection.plannedTurnMin,
@@ -43,6 +43,6 @@ export function buildOperations(facts) {
     minTurnMin: isAircraftKnown ? projection.minTurnMin : null,
     predictedDep: formatLocalTime(projection.predictedDep, flight.origin.timeZone),
     ...estimateCrewDuty(facts, projection),
-    rotation: (facts.rotation ?? []).map((leg) => buildRotationLeg(leg, flight)),
+    rotation: (facts.rotation ?? []).map((leg) => buildRotationLeg(leg, facts)),
   };
 }
