@@ -148,6 +148,15 @@ test("the aircraft is swapped: inbound, turn, crew and forecast follow the new o
   assert.ok(swapped.prediction.onTimeProb > original.prediction.onTimeProb + 30);
 });
 
+test("an inbound that the feed lists late is found at the next refresh", async () => {
+  const { service, feed, clock } = await createServiceFixture(database);
+  feed.flights = [buildFlight()];
+  await service.getReport(LEG_ID);
+  feed.flights = [buildInbound(), buildFlight()];
+  clock.advanceMinutes(3);
+  assert.equal((await service.getReport(LEG_ID)).snapshot.inboundFlightCode, "UA 700");
+});
+
 test("an inbound from across the date line is found on the next local date", async () => {
   const { service, feed } = await createServiceFixture(database);
   feed.flights = [

@@ -1,4 +1,3 @@
-import { addDaysToDate } from "@chocks/core/serviceDate";
 import pTimeout from "p-timeout";
 
 import { createRecordCache } from "./cache/recordCache.js";
@@ -56,18 +55,10 @@ export function createInputLoader(dependencies) {
     return [...(readValue(previousDay) ?? []), ...sameDayFlights, ...(readValue(nextDay) ?? [])];
   }
 
-  function createDayRequest(status, dayOffset) {
-    return createRotationRequest(
-      sources,
-      status,
-      addDaysToDate(status.flight.serviceDate, dayOffset),
-    );
-  }
-
   function createLegRequests(status, relevant) {
     return {
-      sameDay: relevant.rotation && createDayRequest(status, 0),
-      previousDay: relevant.rotation && createDayRequest(status, -1),
+      sameDay: relevant.rotation && createRotationRequest(sources, status, { dayOffset: 0 }),
+      previousDay: relevant.rotation && createRotationRequest(sources, status, { dayOffset: -1 }),
       aircraft: relevant.aircraft && createAircraftRequest(sources, status.flight),
       advisories: relevant.advisories && sources.advisories && createAdvisoryRequest(sources),
     };
@@ -86,13 +77,24 @@ export function createInputLoader(dependencies) {
     };
   }
 
+  function createMissingInboundRequests(status) {
+    return {
+      sameDay: createRotationRequest(sources, status, { dayOffset: 0, isInboundMissing: true }),
+      previousDay: createRotationRequest(sources, status, {
+        dayOffset: -1,
+        isInboundMissing: true,
+      }),
+      // An inbound that crosses the date line eastward departs on the next local date.
+      nextDay: createRotationRequest(sources, status, { dayOffset: 1 }),
+    };
+  }
+
   /** Returns the requests that depend on what the rotation shows. */
   function createFollowUpRequests(status, rotationFlights) {
     const { flight } = status;
     if (rotationFlights === null) return {};
     const [inbound] = findPreviousLegs(flight, buildRotation(flight, rotationFlights));
-    // An inbound that crosses the date line eastward departs on the next local date.
-    if (inbound === undefined) return { nextDay: createDayRequest(status, 1) };
+    if (inbound === undefined) return createMissingInboundRequests(status);
     const isPositionRelevant = !hasLeftGate(flight) && needsPosition(inbound, clock.now());
     if (!sources.positions || !isPositionRelevant) return {};
     return { position: createPositionRequest(sources, flight, config) };

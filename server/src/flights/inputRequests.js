@@ -1,5 +1,6 @@
 // The record cache requests for a leg's optional inputs. Each states how long its value stays fresh.
 // `graceMs` is how long after that the value is still used if its refresh fails.
+import { addDaysToDate } from "@chocks/core/serviceDate";
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@chocks/core/time";
 
 import { getBoardInterval, measureCongestion } from "../forecast/congestion.js";
@@ -36,20 +37,33 @@ function canDelayFlight(leg, flight, fetchedAt) {
   return hasFreshLiveReport(leg, fetchedAt) || fetchedAt < arrivalTime + SILENT_LEG_TIMEOUT_MS;
 }
 
-/** A day's legs are refreshed with the flight's status only while one of them can delay it. */
-export function createRotationRequest({ flights }, status, serviceDate) {
+function isNearDeparture(flight, now) {
+  return flight.schedDep - now <= LIVE_WINDOW_MS && !hasLeftGate(flight);
+}
+
+/** Returns 0 if the day's legs must be refreshed with every status. */
+function getRotationMaxAgeMs({ value: legs, fetchedAt }, status, { dayOffset, isInboundMissing }) {
+  const { flight } = status;
+  if (legs.some((leg) => canDelayFlight(leg, flight, fetchedAt))) return 0;
+  // After a swap, the search by registration can lag behind the status.
+  if (isInboundMissing && isNearDeparture(flight, status.fetchedAt)) {
+    return dayOffset === 0 ? 0 : MAX_AGE_MS.idleRotation;
+  }
+  return dayOffset === 0 ? MAX_AGE_MS.idleRotation : MAX_AGE_MS.adjacentDayRotation;
+}
+
+/** `options` is `{ dayOffset, isInboundMissing }`. `dayOffset` counts from the service date. */
+export function createRotationRequest({ flights }, status, options) {
   const { flight } = status;
   const { registration } = flight;
-  const idleMaxAgeMs =
-    serviceDate === flight.serviceDate ? MAX_AGE_MS.idleRotation : MAX_AGE_MS.adjacentDayRotation;
+  const serviceDate = addDaysToDate(flight.serviceDate, options.dayOffset);
   return {
     key: `rotation/${registration}/${serviceDate}`,
-    // Old legs stay usable, because their `liveUpdatedAt` marks them as silent.
+    // Old legs stay usable, because their `liveUpdatedAt` marks them as stale.
     graceMs: MS_PER_DAY,
-    getExpiryTime({ value: legs, fetchedAt }) {
-      if (fetchedAt >= status.fetchedAt) return status.expiresAt;
-      const isIdle = !legs.some((leg) => canDelayFlight(leg, flight, fetchedAt));
-      return isIdle ? fetchedAt + idleMaxAgeMs : fetchedAt;
+    getExpiryTime(record) {
+      if (record.fetchedAt >= status.fetchedAt) return status.expiresAt;
+      return record.fetchedAt + getRotationMaxAgeMs(record, status, options);
     },
     fetchValue() {
       const priority = hasLeftGate(flight) ? PRIORITY.low : PRIORITY.medium;
