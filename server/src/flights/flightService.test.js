@@ -157,6 +157,12 @@ test("an inbound that the feed lists late is found at the next refresh", async (
   assert.equal((await service.getReport(LEG_ID)).snapshot.inboundFlightCode, "UA 700");
 });
 
+test("an empty search by registration leaves the crew duty unknown", async () => {
+  const { service, sources } = await createServiceFixture(database);
+  sources.flights.fetchFlightsByRegistration.mock.mockImplementation(async () => []);
+  assert.equal((await service.getReport(LEG_ID)).ops.crewDutyUsedMin, null);
+});
+
 test("an inbound from across the date line is found on the next local date", async () => {
   const { service, feed } = await createServiceFixture(database);
   feed.flights = [

@@ -124,10 +124,12 @@ export function createInputLoader(dependencies) {
       FOLLOW_UP_TIMEOUT_MS,
     );
 
+    const rotationFlights = readRotationFlights({ ...leg, ...followUps });
     const inputs = {
       now: clock.now(),
       flight,
-      rotationFlights: readRotationFlights({ ...leg, ...followUps }),
+      // A feed that lists no leg at all does not know the rotation.
+      rotationFlights: rotationFlights?.length > 0 ? rotationFlights : null,
       aircraft: readValue(leg.aircraft),
       position: readValue(followUps.position),
       advisories: readValue(leg.advisories),
