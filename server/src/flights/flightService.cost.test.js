@@ -152,6 +152,16 @@ test("a failed board is not requested again for each flight at the airport", asy
   assert.equal(drainCallCounts(sources).fetchAirportBoard, 2);
 });
 
+test("an aircraft request that keeps failing backs off", async () => {
+  const { service, sources, clock } = await createServiceFixture(database);
+  simulateFailure(sources.flights.fetchAircraft);
+  for (let refreshIndex = 0; refreshIndex < 20; refreshIndex += 1) {
+    await service.getReport(LEG_ID);
+    clock.advanceMinutes(3);
+  }
+  assert.equal(drainCallCounts(sources).fetchAircraft, 7);
+});
+
 test("the priority of a status refresh rises as departure nears", async () => {
   const { service, sources, clock } = await createServiceFixture(database);
   for (const offsetMin of [-20_000, -4320, -600, -120]) {

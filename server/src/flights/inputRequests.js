@@ -11,6 +11,8 @@ import { LIVE_WINDOW_MS } from "./freshness.js";
 import { mergePositions } from "./inboundPosition.js";
 
 const DEFAULT_GRACE_MS = 30 * MS_PER_MINUTE;
+// A failed call to the flight feed can be billed too.
+const LOW_PRIORITY_MAX_RETRY_DELAY_MS = 30 * MS_PER_MINUTE;
 const MAX_AGE_MS = {
   position: 2 * MS_PER_MINUTE,
   advisories: 5 * MS_PER_MINUTE,
@@ -76,18 +78,19 @@ export function createAircraftRequest({ flights }, { registration }) {
   const request = createRequest(`aircraft/${registration}`, MAX_AGE_MS.aircraft, () =>
     flights.fetchAircraft({ registration }, { priority: PRIORITY.low }),
   );
-  return { ...request, graceMs: MS_PER_DAY };
+  return { ...request, graceMs: MS_PER_DAY, maxRetryDelayMs: LOW_PRIORITY_MAX_RETRY_DELAY_MS };
 }
 
 /** Only the measurement is cached: a board has hundreds of flights. */
 export function createCongestionRequest({ flights }, airport, { flight, now }) {
   const isNear = flight.schedDep - now <= LIVE_WINDOW_MS && !hasTakenOff(flight);
   const maxAgeMs = isNear ? MAX_AGE_MS.nearBoard : MAX_AGE_MS.distantBoard;
-  return createRequest(`congestion/${airport.iata}`, maxAgeMs, async () => {
+  const request = createRequest(`congestion/${airport.iata}`, maxAgeMs, async () => {
     const query = { airport, ...getBoardInterval(now) };
     const board = await flights.fetchAirportBoard(query, { priority: PRIORITY.low });
     return measureCongestion(board, now);
   });
+  return { ...request, maxRetryDelayMs: LOW_PRIORITY_MAX_RETRY_DELAY_MS };
 }
 
 export function createObservationRequest({ weather }, airport) {

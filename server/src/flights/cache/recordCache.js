@@ -9,7 +9,8 @@ function estimateEntrySize({ record }) {
 /**
  * Caches source responses as `{ value, fetchedAt }` records, in memory and in `recordStore`.
  * A request is `{ key, getExpiryTime(record), fetchValue(previousValue) }`. It supplies the expiry
- * time because the legs that share a record need it at different ages.
+ * time because the legs that share a record need it at different ages. With `maxRetryDelayMs`, the
+ * retry delay doubles after each consecutive failure, up to that value.
  */
 export function createRecordCache(
   { recordStore, clock, config, logger },
@@ -23,6 +24,11 @@ export function createRecordCache(
     return record !== null && clock.now() < getExpiryTime(record, request);
   }
 
+  function getBackoffMs(failureCount, { maxRetryDelayMs }) {
+    if (maxRetryDelayMs === undefined) return retryDelayMs;
+    return Math.min(retryDelayMs * 2 ** (failureCount - 1), maxRetryDelayMs);
+  }
+
   function logFailure(key, error) {
     if (error instanceof ApiError) logger.warn({ key, code: error.code }, "Source request failed");
     else logger.error({ key, err: error }, "Failed to process a source response");
@@ -33,16 +39,18 @@ export function createRecordCache(
     try {
       if (isFresh(previous, request)) {
         await recordStore.releaseLease(key);
-        return { record: previous, error: null, retryAt: 0 };
+        return { record: previous, error: null, failureCount: 0, retryAt: 0 };
       }
       const value = await request.fetchValue(previous?.value ?? null);
       const record = { value, fetchedAt: clock.now() };
       await recordStore.writeRecord(key, record, getExpiryTime(record, request));
-      return { record, error: null, retryAt: 0 };
+      return { record, error: null, failureCount: 0, retryAt: 0 };
     } catch (error) {
       logFailure(key, error);
       await recordStore.releaseLease(key);
-      return { record: previous, error, retryAt: clock.now() + retryDelayMs };
+      const failureCount = (staleEntry?.failureCount ?? 0) + 1;
+      const retryAt = clock.now() + getBackoffMs(failureCount, request);
+      return { record: previous, error, failureCount, retryAt };
     }
   }
 
