@@ -133,6 +133,16 @@ test("the rotation is refreshed with the status while the inbound is under way",
   });
 });
 
+test("the rotation is not refreshed with the status hours before its first leg", async () => {
+  const { service, sources, clock } = await createServiceFixture(database);
+  clock.setRelativeTime(-1200);
+  await service.getReport(LEG_ID);
+  drainCallCounts(sources);
+  clock.advanceMinutes(120);
+  await service.getReport(LEG_ID);
+  assert.equal(sources.flights.fetchFlightsByRegistration.mock.callCount(), 0);
+});
+
 test("only the status is refreshed once the inbound has arrived", async () => {
   const { service, feed, sources, clock } = await createServiceFixture(database);
   feed.flights = [buildInbound({ phase: "arrived" }), buildFlight()];

@@ -5,8 +5,8 @@ export const LIVE_WINDOW_MS = 3 * MS_PER_HOUR;
 // A tier applies while departure is more than `endsBeforeDepartureMs` away. The feed renews its
 // timetable about every two weeks, and its live data starts about a day ahead.
 const DISTANT_TIERS = [
-  { endsBeforeDepartureMs: 7 * MS_PER_DAY, maxAgeMs: 5 * MS_PER_DAY },
-  { endsBeforeDepartureMs: 2 * MS_PER_DAY, maxAgeMs: MS_PER_DAY },
+  { endsBeforeDepartureMs: 7 * MS_PER_DAY, maxAgeMs: 6 * MS_PER_DAY },
+  { endsBeforeDepartureMs: 2 * MS_PER_DAY, maxAgeMs: 2 * MS_PER_DAY },
   { endsBeforeDepartureMs: MS_PER_DAY, maxAgeMs: 6 * MS_PER_HOUR },
   { endsBeforeDepartureMs: 6 * MS_PER_HOUR, maxAgeMs: 2 * MS_PER_HOUR },
   { endsBeforeDepartureMs: LIVE_WINDOW_MS, maxAgeMs: 30 * MS_PER_MINUTE },

@@ -28,7 +28,7 @@ test("freshSeconds applies to a very late flight until it arrives", () => {
 test("the maximum age shrinks as departure nears", () => {
   const offsetsMin = [-60 * MINUTES_PER_DAY, -5 * MINUTES_PER_DAY, -2400, -1200, -300];
   const maxAgesMin = offsetsMin.map((offsetMin) => getMaxAgeMin(offsetMin));
-  assert.deepEqual(maxAgesMin, [5 * MINUTES_PER_DAY, MINUTES_PER_DAY, 360, 120, 30]);
+  assert.deepEqual(maxAgesMin, [6 * MINUTES_PER_DAY, 2 * MINUTES_PER_DAY, 360, 120, 30]);
 });
 
 test("no earlier status stays fresh more than freshSeconds into the last 3 hours", () => {

@@ -5,7 +5,7 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@chocks/core/time";
 
 import { getBoardInterval, measureCongestion } from "../forecast/congestion.js";
 import { PRIORITY } from "../sources/priority.js";
-import { getExpectedArrival, hasEnded, hasLeftGate, hasTakenOff } from "./flightProgress.js";
+import { getExpectedArrival, hasEnded, hasLeftGate } from "./flightProgress.js";
 import { hasFreshLiveReport } from "./flightRecord.js";
 import { LIVE_WINDOW_MS } from "./freshness.js";
 import { mergePositions } from "./inboundPosition.js";
@@ -20,7 +20,9 @@ const MAX_AGE_MS = {
   terminalForecast: 30 * MS_PER_MINUTE,
   nearBoard: 30 * MS_PER_MINUTE,
   distantBoard: 90 * MS_PER_MINUTE,
-  idleRotation: 45 * MS_PER_MINUTE,
+  nearRotation: 45 * MS_PER_MINUTE,
+  departedRotation: 2 * MS_PER_HOUR,
+  distantRotation: 6 * MS_PER_HOUR,
   adjacentDayRotation: 12 * MS_PER_HOUR,
   aircraft: MS_PER_DAY,
   runwayHeadings: MS_PER_DAY,
@@ -46,12 +48,14 @@ function isNearDeparture(flight, now) {
 /** Returns 0 if the day's legs must be refreshed with every status. */
 function getRotationMaxAgeMs({ value: legs, fetchedAt }, status, { dayOffset, isInboundMissing }) {
   const { flight } = status;
-  if (legs.some((leg) => canDelayFlight(leg, flight, fetchedAt))) return 0;
+  const isNear = isNearDeparture(flight, status.fetchedAt);
+  const pendingLegs = legs.filter((leg) => canDelayFlight(leg, flight, fetchedAt));
+  if (pendingLegs.some((leg) => leg.schedDep - status.fetchedAt <= LIVE_WINDOW_MS)) return 0;
   // After a swap, the search by registration can lag behind the status.
-  if (isInboundMissing && isNearDeparture(flight, status.fetchedAt)) {
-    return dayOffset === 0 ? 0 : MAX_AGE_MS.idleRotation;
-  }
-  return dayOffset === 0 ? MAX_AGE_MS.idleRotation : MAX_AGE_MS.adjacentDayRotation;
+  if (isInboundMissing && isNear) return dayOffset === 0 ? 0 : MAX_AGE_MS.nearRotation;
+  if (dayOffset !== 0) return MAX_AGE_MS.adjacentDayRotation;
+  if (hasLeftGate(flight)) return MAX_AGE_MS.departedRotation;
+  return isNear ? MAX_AGE_MS.nearRotation : MAX_AGE_MS.distantRotation;
 }
 
 /** `options` is `{ dayOffset, isInboundMissing }`. `dayOffset` counts from the service date. */
@@ -83,8 +87,7 @@ export function createAircraftRequest({ flights }, { registration }) {
 
 /** Only the measurement is cached: a board has hundreds of flights. */
 export function createCongestionRequest({ flights }, airport, { flight, now }) {
-  const isNear = flight.schedDep - now <= LIVE_WINDOW_MS && !hasTakenOff(flight);
-  const maxAgeMs = isNear ? MAX_AGE_MS.nearBoard : MAX_AGE_MS.distantBoard;
+  const maxAgeMs = isNearDeparture(flight, now) ? MAX_AGE_MS.nearBoard : MAX_AGE_MS.distantBoard;
   const request = createRequest(`congestion/${airport.iata}`, maxAgeMs, async () => {
     const query = { airport, ...getBoardInterval(now) };
     const board = await flights.fetchAirportBoard(query, { priority: PRIORITY.low });
