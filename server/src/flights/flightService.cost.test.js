@@ -73,8 +73,9 @@ test("a miss is cached for every origin", async () => {
   assert.deepEqual(drainCallCounts(sources), { fetchFlightsByNumber: 1 });
 });
 
-test("a miss on a flight that departs today expires after 10 minutes", async () => {
+test("a miss on a search expires after 10 minutes", async () => {
   const { service, feed, clock } = await createServiceFixture(database);
+  clock.setRelativeTime(-20_000);
   feed.flights = [];
   await assert.rejects(service.findLegs(LEG_QUERY));
   feed.flights = [buildFlight()];
@@ -82,13 +83,13 @@ test("a miss on a flight that departs today expires after 10 minutes", async () 
   assert.equal((await service.findLegs(LEG_QUERY)).length, 1);
 });
 
-test("a miss on a distant date is cached for hours", async () => {
+test("a miss on a distant leg is cached for hours", async () => {
   const { service, feed, sources, clock } = await createServiceFixture(database);
   feed.flights = [];
   clock.setRelativeTime(-20_000);
-  await assert.rejects(service.findLegs(LEG_QUERY));
+  await assert.rejects(service.getReport(LEG_ID));
   clock.advanceMinutes(300);
-  await assert.rejects(service.findLegs(LEG_QUERY));
+  await assert.rejects(service.getReport(LEG_ID));
   assert.deepEqual(drainCallCounts(sources), { fetchFlightsByNumber: 1 });
 });
 

@@ -13,8 +13,8 @@ const DISTANT_TIERS = [
 ];
 const FINAL_STATUS_MAX_AGE_MS = MS_PER_HOUR;
 const COMPLETED_MAX_AGE_MS = 6 * MS_PER_HOUR;
-const NEAR_DATE_MISS_MAX_AGE_MS = 10 * MS_PER_MINUTE;
-const DISTANT_DATE_MISS_MAX_AGE_MS = 6 * MS_PER_HOUR;
+const MISS_MAX_AGE_MS = 10 * MS_PER_MINUTE;
+const DISTANT_LEG_MISS_MAX_AGE_MS = 6 * MS_PER_HOUR;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 // An airline can withdraw a cancellation, which matters until the scheduled departure.
@@ -51,10 +51,11 @@ export function getExpiryTime(snapshot, config) {
   return fetchedAt + getMaxReportAgeMs(snapshot, fetchedAt, config);
 }
 
-/** Returns how long "not found" is cached. A false miss matters most close to departure. */
-export function getMissMaxAgeMs(serviceDate, now) {
-  const isNear = Date.parse(serviceDate) - now <= 2 * MS_PER_DAY;
-  return isNear ? NEAR_DATE_MISS_MAX_AGE_MS : DISTANT_DATE_MISS_MAX_AGE_MS;
+/** Returns how long "not found" is cached for a leg, or for a search if `originIata` is null. */
+export function getMissMaxAgeMs({ serviceDate, originIata }, now) {
+  // A watch keeps requesting a leg that has left the timetable, possibly for months.
+  const isDistantLeg = originIata !== null && Date.parse(serviceDate) - now > 2 * MS_PER_DAY;
+  return isDistantLeg ? DISTANT_LEG_MISS_MAX_AGE_MS : MISS_MAX_AGE_MS;
 }
 
 /** Returns how long the outcome of a failed refresh is reused before the source is called again. */

@@ -81,8 +81,8 @@ export function createStatusLookup(dependencies) {
         const statuses = value.filter(
           ({ flight }) => originIata === null || flight.origin.iata === originIata,
         );
-        if (statuses.length === 0) return fetchedAt + getMissMaxAgeMs(query.serviceDate, fetchedAt);
-        return Math.min(...statuses.map(getStatusExpiryTime));
+        if (statuses.length > 0) return Math.min(...statuses.map(getStatusExpiryTime));
+        return fetchedAt + getMissMaxAgeMs({ ...query, originIata }, fetchedAt);
       },
       async fetchValue(previousStatuses) {
         const priority = getRefreshPriority(findStatus(previousStatuses, originIata), clock.now());
