@@ -18,6 +18,10 @@ export function joinSentences(sentences) {
   return sentences.filter((sentence) => sentence !== null).join(" ");
 }
 
+export function splitSentences(text) {
+  return text.split(/(?<=[.!?])\s+/);
+}
+
 /** Formats `minutes` in whole quarter hours, which keeps the text stable between refreshes. */
 export function formatQuarterHours(minutes, roundCount = Math.round) {
   return formatDuration(roundCount(minutes / 15) * 15);

@@ -1,3 +1,5 @@
+import { splitSentences } from "../sentences.js";
+
 const LATER_ARRIVAL_PATTERNS = [
   /\b(no|not|n.t|without)\b[^.]{0,20}\b(rush|hurry)/i,
   /\b(take your time|sleep in|plenty of time|(have|got) (some |a little )?(extra|more|spare) time)\b/i,
@@ -12,7 +14,6 @@ const LATER_ARRIVAL_PATTERNS = [
 const LATER_ADVICE_PATTERN =
   /\blater\b(?! (flight|connection|option))|\b(for|by|at|to|around) the (new|revised|updated|delayed|estimated) (departure |arrival |boarding )?time|accordingly/i;
 
-const SENTENCE_BOUNDARY_PATTERN = /(?<=[.!?])\s+/;
 const RIGHTS_PATTERN = /refund|compensat|reimburs|entitle|money back|\bowe[ds]?\b|eligible/i;
 const PROMISE_PATTERN =
   /\b(are|re|is|will be) (entitled|owed|due)|guarantee|\b(must|will) (pay|get)/i;
@@ -30,7 +31,7 @@ export function findMisstatedRights(text, factsText) {
     factsText.includes(RIGHTS_WORDING) &&
     sentence.includes(RIGHTS_WORDING) &&
     !PROMISE_PATTERN.test(sentence);
-  const sentences = text.split(SENTENCE_BOUNDARY_PATTERN);
+  const sentences = splitSentences(text);
   return (
     sentences.find((sentence) => RIGHTS_PATTERN.test(sentence) && !isSupported(sentence)) ?? null
   );

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { findLaterArrivalAdvice, findMisstatedRights, findOmittedRights } from "./checkAdvice.js";
 import { findTime, findUnknownNumber, findUnknownTopic } from "./checkGrounding.js";
 import { findUnknownName } from "./checkNames.js";
+import { findReversedRoute } from "./checkRoute.js";
 import { findContradiction, findOmittedStatus } from "./checkStatus.js";
 import { joinFields } from "./promptFacts.js";
 
@@ -38,6 +39,8 @@ function findRejection(text, promptFacts, report) {
     time: findTime(fullText),
     unknown_number: findUnknownNumber(fullText, factsText),
     unknown_name: findUnknownName(fullText, factsText),
+    // `todo` is exempt, because it can send the traveller to the origin airport.
+    route_reversed: findReversedRoute(`${text.happening} ${text.expect}`, report.leg),
     status_contradicted: findContradiction(fullText, report),
     status_omitted: findOmittedStatus(text.happening, report.snapshot.status),
     later_arrival_advice: findLaterArrivalAdvice(fullText, text.todo),

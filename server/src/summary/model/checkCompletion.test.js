@@ -47,6 +47,8 @@ const ACCEPTED_CASES = [
     "You should arrive on time, with a 1 in 10 chance of being over 30 minutes late.",
   ],
   ["airborneLate", "happening", "XY 123 departed 52 minutes late and is now en route to Denver."],
+  ["delayed", "happening", "XY 123 is delayed. Your plane is on its way to Chicago."],
+  ["onTime", "todo", "Get to ORD in time for boarding."],
   ["cancelled", "todo", "Ask the airline for a new one. You may be entitled to a refund."],
 ];
 
@@ -92,6 +94,12 @@ const REJECTED_CASES_BY_REASON = {
     ["delayed", "happening", "Dallas is holding up your late aircraft."],
     ["delayed", "happening", "Your aircraft left DFW late."],
     ["delayed", "happening", "DFW is holding up your late aircraft."],
+  ],
+  route_reversed: [
+    ["onTime", "happening", "XY 123 from Denver to Chicago is on schedule."],
+    ["onTime", "happening", "XY 123 to ORD is on schedule."],
+    ["onTime", "expect", "You'll most likely reach Chicago on time."],
+    ["airborneLate", "happening", "XY 123 left Denver 52 minutes late."],
   ],
   status_contradicted: [
     ["delayed", "happening", "XY 123 is currently on time."],
