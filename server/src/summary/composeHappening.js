@@ -39,6 +39,10 @@ function describeUpcoming(situation) {
   if (inbound?.isDelayCause) {
     return [`No delay has been posted for ${flightCode}, but ${inbound.clause}.`, ...disruptions];
   }
+  if (isLate(snapshot.arrDelayMin)) {
+    const lead = `${flightCode} is due to leave on time, but the airline expects it in ${destination} ${formatTiming(snapshot.arrDelayMin)}.`;
+    return [lead, ...describeCircumstances(situation)];
+  }
   const liveState = disruptions.length > 0 ? "on schedule for now" : "on schedule";
   const state = snapshot.isLive ? liveState : "in the timetable, with no live updates yet";
   return [`${flightCode} to ${destination} is ${state}.`, ...describeCircumstances(situation)];

@@ -78,6 +78,11 @@ test("congestion is not mentioned while the odds are good", () => {
   assert.equal(composeSample(sample).happening, "XY 123 to Denver is on schedule.");
 });
 
+test("a flight with a posted arrival delay is not described as on schedule", () => {
+  const sample = buildSample(-120, { snapshot: { arrDelayMin: 45 } });
+  assert.match(composeSample(sample).happening, /expects it in Denver 45 minutes late/);
+});
+
 function assertForMixedSamples(assertSummary) {
   const samples = Object.values(SAMPLES);
   const pickRecord = (name) => fc.constantFrom(...samples.map(({ report }) => report[name]));
