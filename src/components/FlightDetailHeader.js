@@ -12,13 +12,8 @@ export function FlightDetailHeader({ entry, areAlertsBlocked }) {
   const { flight, leg } = entry;
   const navigation = useNavigation();
   const { setAlertsOn } = useFlightActions();
-  const promptToDelete = useDeleteFlightPrompt(entry);
+  const promptToDelete = useDeleteFlightPrompt(entry, () => navigation.goBack());
   const areAlertsOn = flight.alertsOn && !areAlertsBlocked;
-
-  async function handleDelete() {
-    const isDeleted = await promptToDelete();
-    if (isDeleted) navigation.goBack();
-  }
 
   return (
     <ScreenHeader title={joinDetails([formatFlightCode(leg), formatDate(leg.serviceDate)])}>
@@ -31,7 +26,7 @@ export function FlightDetailHeader({ entry, areAlertsBlocked }) {
         disabled={areAlertsBlocked}
         onPress={() => setAlertsOn(flight.id, !flight.alertsOn)}
       />
-      <IconButton label="Delete flight" iconName="trash-outline" onPress={handleDelete} />
+      <IconButton label="Delete flight" iconName="trash-outline" onPress={promptToDelete} />
     </ScreenHeader>
   );
 }

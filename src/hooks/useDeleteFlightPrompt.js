@@ -6,8 +6,11 @@ import { formatCityPair } from "../format/route";
 import { playDeleteHaptic } from "../haptics";
 import { useFlightActions } from "../state/hooks/useFlightActions";
 
-/** Returns a function that asks before deleting `entry` and resolves to whether it was deleted. */
-export function useDeleteFlightPrompt({ flight, leg }) {
+/**
+ * Returns a function that asks before deleting `entry`. `onDelete` is called in the same tick as
+ * the deletion, so a screen that it closes never renders without its flight.
+ */
+export function useDeleteFlightPrompt({ flight, leg }, onDelete) {
   const requestConfirmation = useConfirmation();
   const { deleteFlight } = useFlightActions();
 
@@ -17,10 +20,9 @@ export function useDeleteFlightPrompt({ flight, leg }) {
       message: `${formatCityPair(leg)} on ${formatDate(leg.serviceDate)} will be removed, and its alerts will stop.`,
       confirmLabel: "Delete flight",
     });
-    if (isConfirmed) {
-      playDeleteHaptic();
-      deleteFlight(flight.id);
-    }
-    return isConfirmed;
+    if (!isConfirmed) return;
+    playDeleteHaptic();
+    deleteFlight(flight.id);
+    onDelete?.();
   };
 }
