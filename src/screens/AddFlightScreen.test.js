@@ -47,6 +47,12 @@ test("saving a flight opens its detail", async () => {
   expect(screen.getByText("High confidence")).toBeOnTheScreen();
 });
 
+test("the flight number asks for a Latin keyboard", async () => {
+  await renderAddFlight();
+
+  expect(screen.getByLabelText("Flight number")).toHaveProp("keyboardType", "ascii-capable");
+});
+
 test("a flight with two legs cannot be saved until one is chosen", async () => {
   await renderAddFlight([buildReport(), buildReport({ leg: SECOND_LEG })]);
 

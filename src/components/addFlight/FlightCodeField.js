@@ -38,6 +38,7 @@ export function FlightCodeField({ control, onEdit, onSubmit }) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        keyboardType="ascii-capable"
         enterKeyHint="search"
         maxFontSizeMultiplier={1.6}
         className={clsx(
