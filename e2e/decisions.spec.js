@@ -80,7 +80,7 @@ test.describe("connection odds", () => {
 test("what changed lists a gate change without a push channel", async ({ app, standInApi }) => {
   const { legId } = await app.openDetail("onTime", { hasPushChannel: false });
   const card = app.getCard("What changed");
-  await expect(card).toContainText("Nothing has changed");
+  await expect(card).toContainText("No big changes");
 
   standInApi.updateReport(legId, REPORT_CHANGES.gateChange);
   await app.advanceMinutes(6);

@@ -61,7 +61,7 @@ export function ChangesCard({ changes }) {
         {changes.length > 0 ? (
           <ChangeTimeline changes={visibleChanges} />
         ) : (
-          <AppText variant="reason">Nothing has changed since you saved this flight.</AppText>
+          <AppText variant="reason">No big changes since you saved this flight.</AppText>
         )}
         {visibleChanges.length < changes.length && (
           <TextButton
