@@ -1,3 +1,4 @@
+import { getOperatorCode } from "../flights/flightRecord.js";
 import { findFlightAircraftType } from "./aircraftTypes.js";
 
 const BIN_NOTES = {
@@ -34,13 +35,12 @@ export function describeAircraft(facts) {
   const { aircraft, flight } = facts;
   const type = findFlightAircraftType(facts);
   const builtYear = aircraft?.builtYear ?? null;
-  const carrierCode = flight.operatorCode ?? flight.carrierCode;
   return {
     registration: flight.registration,
     typeCode: aircraft?.typeCode ?? type?.typeCode ?? null,
     typeName: type?.typeName ?? aircraft?.model ?? flight.aircraftModel,
     builtYear,
-    chargingLikelihood: getChargingLikelihood(type, carrierCode, builtYear),
+    chargingLikelihood: getChargingLikelihood(type, getOperatorCode(flight), builtYear),
     binNote: type === null ? null : BIN_NOTES[type.binSize],
   };
 }

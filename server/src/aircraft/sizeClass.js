@@ -1,5 +1,6 @@
 import { MS_PER_HOUR } from "@chocks/core/time";
 
+import { getOperatorCode } from "../flights/flightRecord.js";
 import { findFlightAircraftType } from "./aircraftTypes.js";
 
 // prettier-ignore
@@ -8,8 +9,9 @@ const REGIONAL_OPERATORS = new Set([
 ]);
 const WIDE_BODY_MIN_BLOCK_MS = 8 * MS_PER_HOUR;
 
-function inferSizeClass({ operatorCode, carrierCode, schedDep, schedArr }) {
-  if (REGIONAL_OPERATORS.has(operatorCode ?? carrierCode)) return "regional_jet";
+function inferSizeClass(flight) {
+  const { schedDep, schedArr } = flight;
+  if (REGIONAL_OPERATORS.has(getOperatorCode(flight))) return "regional_jet";
   const isLongHaul = schedArr !== null && schedArr - schedDep >= WIDE_BODY_MIN_BLOCK_MS;
   return isLongHaul ? "wide_body" : "narrow_body";
 }

@@ -6,7 +6,7 @@ import { forecastFlight } from "../forecast/forecastFlight.js";
 import { buildOperations } from "../operations/buildOperations.js";
 import { assessWeather } from "../weather/assessWeather.js";
 import { buildLeg, buildSnapshot } from "./buildSnapshot.js";
-import { findDivertedInbound } from "./rotation.js";
+import { findInbound } from "./rotation.js";
 
 /** Returns null if `computePart` throws or breaks the schema, since the app rejects such a report. */
 function buildPart(partName, computePart, logger) {
@@ -39,7 +39,7 @@ export function attachSummary(report, { summaryService, logger }) {
 /** Returns the API report. `fetchedAt` is when the flight feed returned `facts.flight`. */
 export function buildReport({ facts, fetchedAt }, { model, summaryService, logger }) {
   const { flight } = facts;
-  const inbound = facts.previousLegs[0] ?? findDivertedInbound(facts);
+  const inbound = findInbound(facts);
   const weather = buildPart("weather", () => assessWeather(facts), logger);
   const parts = {
     leg: reportSchema.shape.leg.parse(buildLeg(flight)),

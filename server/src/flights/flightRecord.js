@@ -37,6 +37,11 @@ export function getLegId({ carrierCode, flightNumber, serviceDate, origin }) {
   return formatLegId({ carrierCode, flightNumber, serviceDate, originIata: origin.iata });
 }
 
+/** Returns the operating airline, or the airline on the ticket if that is unknown. */
+export function getOperatorCode({ operatorCode, carrierCode }) {
+  return operatorCode ?? carrierCode;
+}
+
 /** Returns whether the source knows more about a flight than its timetable entry. */
 export function hasLiveData({ phase, liveUpdatedAt }) {
   return phase === "scheduled" ? liveUpdatedAt !== null : phase !== null;

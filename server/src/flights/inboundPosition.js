@@ -3,6 +3,7 @@ import { getDepartureTime } from "@chocks/core/status";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "@chocks/core/time";
 import geolib from "geolib";
 
+import { TAXI_IN_MS } from "../operations/projectLeg.js";
 import { getDistanceKm, KM_PER_NAUTICAL_MILE } from "../reference/distance.js";
 import { getExpectedArrival, hasLanded, hasLeftGate } from "./flightProgress.js";
 import { hasFreshLiveReport } from "./flightRecord.js";
@@ -17,7 +18,6 @@ const TYPICAL_CRUISE_SPEED_KT = 420;
 const MAX_GROUND_SPEED_KT = 650;
 const APPROACH_ALLOWANCE_MS = 8 * MS_PER_MINUTE;
 const MIN_ROUND_TRIP_MS = 90 * MS_PER_MINUTE;
-const TAXI_IN_MS = 7 * MS_PER_MINUTE;
 
 function getFlyingTimeMs(distanceKm, speedKt) {
   return Math.round((distanceKm / (speedKt * KM_PER_NAUTICAL_MILE)) * MS_PER_HOUR);

@@ -64,3 +64,8 @@ export function findDivertedInbound({ flight, rotation }) {
   if (precedingLeg === undefined || endsAtOrigin(precedingLeg, flight)) return null;
   return precedingLeg.destination.iata === flight.origin.iata ? precedingLeg : null;
 }
+
+/** Returns the inbound to show, which unlike `previousLegs[0]` can be a diverted one, or null. */
+export function findInbound(facts) {
+  return facts.previousLegs[0] ?? findDivertedInbound(facts);
+}

@@ -4,7 +4,7 @@ import { getArrivalTime, getDepartureTime } from "@chocks/core/status";
 import { findFlightAircraftType } from "../aircraft/aircraftTypes.js";
 import { describeStatus } from "../flights/describeStatus.js";
 import { getLegId } from "../flights/flightRecord.js";
-import { findDivertedInbound } from "../flights/rotation.js";
+import { findInbound } from "../flights/rotation.js";
 import { formatLocalTime } from "../reference/localTime.js";
 import { estimateCrewDuty } from "./estimateCrewDuty.js";
 import { projectRotation } from "./projectRotation.js";
@@ -31,7 +31,7 @@ export function buildOperations(facts) {
 
   const projection = projectRotation(facts);
   const { isOvernightStay } = projection;
-  const inbound = facts.previousLegs[0] ?? findDivertedInbound(facts);
+  const inbound = findInbound(facts);
   const isAircraftKnown = inbound !== null || findFlightAircraftType(facts) !== null;
   return {
     flightId: getLegId(flight),

@@ -1,5 +1,6 @@
 // Each rule's functions take `{ reportMinute, legCount, pilotCount }`, with `reportMinute` as the
 // local minute of the day. Limits with relief pilots assume a bunk (a class 1 rest facility).
+import { getOperatorCode } from "../flights/flightRecord.js";
 import { findCarrierJurisdiction, findCountryJurisdiction } from "./jurisdictions.js";
 
 export const STANDARD_PILOT_COUNT = 2;
@@ -97,11 +98,11 @@ function findAirportRule(airport) {
 }
 
 /** Returns the rule of the operating airline's regulator, or null if it is another or unknown. */
-export function findDutyRule({ operatorCode, carrierCode, origin, destination }) {
-  const originRule = findAirportRule(origin);
-  const destinationRule = findAirportRule(destination);
+export function findDutyRule(flight) {
+  const originRule = findAirportRule(flight.origin);
+  const destinationRule = findAirportRule(flight.destination);
   // A local airline operates a flight within one region, whatever codeshare number it carries.
   if (originRule === destinationRule) return originRule;
-  const carrierRule = RULES_BY_JURISDICTION[findCarrierJurisdiction(operatorCode ?? carrierCode)];
+  const carrierRule = RULES_BY_JURISDICTION[findCarrierJurisdiction(getOperatorCode(flight))];
   return [originRule, destinationRule].includes(carrierRule) ? carrierRule : null;
 }

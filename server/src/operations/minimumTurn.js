@@ -1,4 +1,5 @@
 import { getSizeClass } from "../aircraft/sizeClass.js";
+import { getOperatorCode } from "../flights/flightRecord.js";
 
 // Planning figures in minutes from gate in to gate out. No regulation sets a minimum.
 const MIN_TURN_BY_SIZE_CLASS = {
@@ -19,7 +20,6 @@ const QUICK_TURN_CARRIERS = new Set([
 
 /** Returns the shortest turn that this aircraft and carrier can usually achieve. */
 export function getMinTurnMin(facts) {
-  const { operatorCode, carrierCode } = facts.flight;
   const { standardMin, quickMin } = MIN_TURN_BY_SIZE_CLASS[getSizeClass(facts)];
-  return QUICK_TURN_CARRIERS.has(operatorCode ?? carrierCode) ? quickMin : standardMin;
+  return QUICK_TURN_CARRIERS.has(getOperatorCode(facts.flight)) ? quickMin : standardMin;
 }

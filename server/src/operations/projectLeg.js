@@ -5,7 +5,7 @@ import { hasArrived, hasLanded, hasLeftGate } from "../flights/flightProgress.js
 import { hasFreshLiveReport } from "../flights/flightRecord.js";
 
 const TAXI_OUT_MS = 17 * MS_PER_MINUTE;
-const TAXI_IN_MS = 7 * MS_PER_MINUTE;
+export const TAXI_IN_MS = 7 * MS_PER_MINUTE;
 // A flight recovers at most this many minutes plus this share of its scheduled block time.
 const MAX_RECOVERY_BASE_MIN = 15;
 const MAX_RECOVERY_BLOCK_RATIO = 0.1;

@@ -1,16 +1,13 @@
 // No advice may suggest reaching the airport later: airlines withdraw delays without notice.
 import { shouldShowOutlook } from "@chocks/core/prediction";
-import { getCurrentDelayMin, isLate } from "@chocks/core/status";
+import { isLate } from "@chocks/core/status";
 
 import { describeInbound } from "./describeInbound.js";
 import { describeRights } from "./passengerRights.js";
 import { formatQuarterHours, joinSentences } from "./sentences.js";
+import { getExpectedDelayMin } from "./situation.js";
 
 const CONNECTION_RISK_DELAY_MIN = 30;
-
-function getExpectedDelayMin({ prediction, snapshot }) {
-  return prediction?.delayP50 ?? getCurrentDelayMin(snapshot);
-}
 
 function isConnectionAtRisk(situation) {
   return (getExpectedDelayMin(situation) ?? 0) >= CONNECTION_RISK_DELAY_MIN;

@@ -1,5 +1,5 @@
 import { formatFlightCode } from "@chocks/core/flightCode";
-import { getArrivalTime, getDepartureTime } from "@chocks/core/status";
+import { getArrivalTime, getCurrentDelayMin, getDepartureTime } from "@chocks/core/status";
 import { getMinutesBetween } from "@chocks/core/time";
 
 const DISTANT_MIN_LEAD_MIN = 48 * 60;
@@ -51,6 +51,11 @@ function getStage(snapshot, now) {
     default:
       return snapshot.status;
   }
+}
+
+/** Returns the median forecast delay of a report or a situation, else the posted delay, or null. */
+export function getExpectedDelayMin({ prediction, snapshot }) {
+  return prediction?.delayP50 ?? getCurrentDelayMin(snapshot);
 }
 
 /** Returns the report's records plus the stage and the display names that the sentences share. */

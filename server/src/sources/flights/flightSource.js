@@ -1,5 +1,6 @@
 import { getDaysBetween, MS_PER_HOUR, MS_PER_MINUTE } from "@chocks/core/time";
 
+import { getOperatorCode } from "../../flights/flightRecord.js";
 import { getLocalDate, getZoneOffsetMin } from "../../reference/localTime.js";
 import { FEED_UNITS } from "../feedUnits.js";
 import { parseRows } from "../parseRows.js";
@@ -34,7 +35,7 @@ function applyTicketNumber(flight, { carrierCode, flightNumber }) {
   const isSameCarrier = flight.carrierCode === carrierCode;
   const isIcaoAlias = carrierCode.length === 3 && flight.flightNumber === flightNumber;
   if (isSameCarrier || isIcaoAlias) return { ...flight, flightNumber };
-  const operatorCode = flight.operatorCode ?? flight.carrierCode;
+  const operatorCode = getOperatorCode(flight);
   return { ...flight, carrierCode, flightNumber, operatorCode, airlineName: null };
 }
 

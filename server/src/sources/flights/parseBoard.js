@@ -2,6 +2,7 @@ import { formatFlightCode } from "@chocks/core/flightCode";
 import { getArrivalTime, getDepartureTime, hasDeparted } from "@chocks/core/status";
 import { z } from "zod";
 
+import { hasEnded } from "../../flights/flightProgress.js";
 import { parseObject, parseRows } from "../parseRows.js";
 import { convertDistinctFlights } from "./convertDistinctFlights.js";
 import { flightRowSchema } from "./parseFlight.js";
@@ -26,7 +27,7 @@ function getRowIdentity({ aircraft, callSign, number }) {
 
 // A row whose next event is already overdue shows that the feed lags on that flight.
 function clearLaggingUpdateTime(flight, now) {
-  if (["arrived", "cancelled", "diverted"].includes(flight.phase)) return flight;
+  if (hasEnded(flight)) return flight;
   const nextEventTime = hasDeparted(flight.phase)
     ? getArrivalTime(flight)
     : getDepartureTime(flight);

@@ -1,5 +1,6 @@
 import { getCurrentDelayMin, hasDeparted, isLate } from "@chocks/core/status";
 
+import { getExpectedDelayMin } from "../situation.js";
 import { extractQuantities, normalizeNumbers } from "./quantities.js";
 
 const CLAUSE_BOUNDARY_PATTERN = /[.,;:!?\n]| (?:and|but|so|because|as|while|since) /;
@@ -104,7 +105,7 @@ function isClaimTrue(claim, clause, { snapshot, prediction, ops }) {
   if (inbound !== null && INBOUND_CLAUSE_PATTERN.test(clause)) {
     return claim.isTrue({ ...inbound, expectedDelayMin: getCurrentDelayMin(inbound) }, clause);
   }
-  const expectedDelayMin = prediction?.delayP50 ?? getCurrentDelayMin(snapshot);
+  const expectedDelayMin = getExpectedDelayMin({ prediction, snapshot });
   return claim.isTrue({ ...snapshot, expectedDelayMin }, clause);
 }
 
