@@ -5,13 +5,13 @@ import { getOriginName } from "./route";
 import { getProbabilityTone } from "./status";
 import { UNKNOWN } from "./text";
 
-const SAFE_PROBABILITY_MIN = 90;
+const MIN_SAFE_PERCENT = 90;
 
 function getRating({ state, probability }) {
   if (state === "cancelled") return { label: "Broken", tone: "bad" };
   if (state === "diverted") return { label: "In doubt", tone: "bad" };
   if (probability === null) return { label: UNKNOWN, tone: "muted" };
-  if (probability >= SAFE_PROBABILITY_MIN) return { label: "Safe", tone: "good" };
+  if (probability >= MIN_SAFE_PERCENT) return { label: "Safe", tone: "good" };
   const isUnlikely = getProbabilityTone(probability) === "bad";
   return isUnlikely ? { label: "Unlikely", tone: "bad" } : { label: "Risky", tone: "watch" };
 }

@@ -83,7 +83,7 @@ export function describeFlightRow(entry, { now, clockOptions }) {
     isOutdated,
     lastUpdate: formatLastUpdate(flight.lastFetchedAt, now),
   };
-  const spokenParts = [
+  const accessibilityLabelParts = [
     formatFlightCode(leg),
     formatCityPair(leg),
     row.date,
@@ -96,5 +96,5 @@ export function describeFlightRow(entry, { now, clockOptions }) {
     row.lastUpdate,
     isOutdated && OUTDATED_LABEL,
   ];
-  return { ...row, accessibilityLabel: spokenParts.filter(Boolean).join(", ") };
+  return { ...row, accessibilityLabel: accessibilityLabelParts.filter(Boolean).join(", ") };
 }

@@ -1,6 +1,6 @@
 import { formatTime } from "./times";
 
-function getLeadingTimeKey({ isVoid, actual, estimated }) {
+function getPrimaryTimeKey({ isVoid, actual, estimated }) {
   if (isVoid) return "scheduled";
   if (actual !== null) return "actual";
   return estimated === null ? "scheduled" : "estimated";
@@ -8,7 +8,7 @@ function getLeadingTimeKey({ isVoid, actual, estimated }) {
 
 function describeFlightEnd(end, clockOptions) {
   const { iata, scheduled, estimated, actual, terminal, gate, isVoid } = end;
-  const timeKey = getLeadingTimeKey(end);
+  const timeKey = getPrimaryTimeKey(end);
 
   const details = [];
   if (timeKey !== "scheduled") {

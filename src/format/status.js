@@ -3,9 +3,9 @@ import { getCurrentDelayMin, getStatusLabel, isLate } from "@chocks/core/status"
 
 import { UNKNOWN } from "./text";
 
-const GOOD_PROBABILITY_MIN = 70;
-const WATCH_PROBABILITY_MIN = 40;
-const EVEN_ODDS = 50;
+const MIN_GOOD_PERCENT = 70;
+const MIN_WATCH_PERCENT = 40;
+const LIKELY_THRESHOLD_PERCENT = 50;
 const OUTCOME_STATUSES = ["landed", "arrived", "cancelled", "diverted"];
 
 function getStatusTone(flightState) {
@@ -29,13 +29,17 @@ export function isRunningLate(flightState) {
 }
 
 export function getProbabilityTone(percent) {
-  if (percent >= GOOD_PROBABILITY_MIN) return "good";
-  return percent >= WATCH_PROBABILITY_MIN ? "watch" : "bad";
+  if (percent >= MIN_GOOD_PERCENT) return "good";
+  return percent >= MIN_WATCH_PERCENT ? "watch" : "bad";
 }
 
 /** Returns whether the odds are against a flight that the airline does not yet show as late. */
 export function isUnannouncedDelayLikely({ snapshot, prediction }) {
-  return prediction !== null && prediction.onTimeProb < EVEN_ODDS && !isRunningLate(snapshot);
+  return (
+    prediction !== null &&
+    prediction.onTimeProb < LIKELY_THRESHOLD_PERCENT &&
+    !isRunningLate(snapshot)
+  );
 }
 
 /** Returns "+35", "−6" or "0". */

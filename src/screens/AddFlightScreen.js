@@ -15,11 +15,6 @@ import { Title } from "../components/ui/Title";
 import { useToday } from "../hooks/useToday";
 import { useAddFlight } from "../state/hooks/useAddFlight";
 
-function getLookupErrorCode({ error, data: legs }) {
-  if (error) return error.code;
-  return legs?.length === 0 ? "flight_not_found" : null;
-}
-
 export function AddFlightScreen({ navigation }) {
   const today = useToday();
   const { findLegs, findSavedFlightId, saveLeg, isAtLimit } = useAddFlight();
@@ -31,7 +26,6 @@ export function AddFlightScreen({ navigation }) {
   useDiscardPrompt(formState.dirtyFields.flightCode === true);
 
   const legs = lookup.data ?? [];
-  const lookupErrorCode = getLookupErrorCode(lookup);
 
   function openFlight({ flightId, isDuplicate }) {
     navigation.replace(
@@ -62,7 +56,7 @@ export function AddFlightScreen({ navigation }) {
           <ServiceDateField control={control} today={today} onEdit={lookup.reset} />
           <View className="gap-3">
             {isAtLimit && <ErrorNotice errorCode="watch_limit_reached" tone="watch" />}
-            {lookupErrorCode !== null && <ErrorNotice errorCode={lookupErrorCode} />}
+            {lookup.isError && <ErrorNotice errorCode={lookup.error.code} />}
             {legs.length > 0 ? (
               <LegChooser
                 legs={legs}

@@ -6,7 +6,7 @@ import { startServices } from "../state/startServices";
 import { createMockApi } from "./mockApi";
 
 /** The `fetchedAt` of core/testing/buildReport.js, 2 hours 40 minutes before its departure. */
-export const TEST_START_TIME = Date.parse("2027-01-07T20:00:00Z");
+const TEST_START_TIME = Date.parse("2027-01-07T20:00:00Z");
 
 let stopRunningApp = null;
 

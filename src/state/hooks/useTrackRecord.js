@@ -5,7 +5,7 @@ import { useServices } from "./useServices";
 
 export function useTrackRecord() {
   const { api } = useServices();
-  const { data, isLoading, error, refetch } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ["trackRecord"],
     queryFn: () => api.fetchTrackRecord(),
     staleTime: MS_PER_HOUR,
@@ -13,7 +13,6 @@ export function useTrackRecord() {
 
   return {
     trackRecord: data ?? null,
-    isLoading,
     errorCode: error?.code ?? null,
     refresh: () => refetch(),
   };
