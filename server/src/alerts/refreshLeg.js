@@ -10,7 +10,7 @@ import { scheduleDelivery, scheduleRefresh } from "./jobQueue.js";
 import { getAlertExpiry, getRefreshSchedule, getWatchExpiry } from "./timing.js";
 import {
   deleteLegWatches,
-  isLegWatched,
+  findAlertStates,
   lockLegWatches,
   updateAlertStates,
   updateExpiry,
@@ -31,21 +31,25 @@ function evaluateWatches({ watches, report, now }) {
   return { updates, alerts, heldUntil };
 }
 
-async function applyReport(client, { legId, report, clock, config }) {
+function scheduleNextRefresh(client, { legId, snapshot, heldUntil, clock, config }) {
+  const schedule = getRefreshSchedule({ snapshot, heldUntil, now: clock.now(), config });
+  return scheduleRefresh(client, { legId, ...schedule });
+}
+
+async function recordChanges(client, { legId, report, clock, config }) {
   const { snapshot } = report;
   const watches = await lockLegWatches(client, legId);
   const now = clock.now();
   const { updates, alerts, heldUntil } = evaluateWatches({ watches, report, now });
 
-  if (updates.length > 0) await updateAlertStates(client, updates);
+  await updateAlertStates(client, updates);
   if (alerts.length > 0) {
     const watchIds = watches.map(({ id }) => id);
     await updateExpiry(client, { watchIds, expiresAt: getWatchExpiry(snapshot) });
     await insertPendingAlerts(client, { alerts, now, expiresAt: getAlertExpiry(snapshot, now) });
     await scheduleDelivery(client, { legId, delayMs: 0 });
   }
-  const schedule = getRefreshSchedule({ snapshot, heldUntil, now, config });
-  await scheduleRefresh(client, { legId, ...schedule });
+  await scheduleNextRefresh(client, { legId, snapshot, heldUntil, clock, config });
 }
 
 /**
@@ -54,7 +58,8 @@ async function applyReport(client, { legId, report, clock, config }) {
  */
 export async function refreshLeg({ legId, retryDelayMs }, dependencies) {
   const { pool, flightService, clock, config, logger } = dependencies;
-  if (!(await isLegWatched(pool, legId))) return;
+  const watches = await findAlertStates(pool, legId);
+  if (watches.length === 0) return;
 
   let report;
   try {
@@ -66,9 +71,17 @@ export async function refreshLeg({ legId, retryDelayMs }, dependencies) {
     return;
   }
 
-  if (isCompleted(report.snapshot, clock.now())) {
+  const { snapshot } = report;
+  if (isCompleted(snapshot, clock.now())) {
     await deleteLegWatches(pool, legId);
     return;
   }
-  await runTransaction(pool, (client) => applyReport(client, { legId, report, clock, config }));
+
+  // Most refreshes change no state, and those need no transaction or row locks.
+  const { updates, heldUntil } = evaluateWatches({ watches, report, now: clock.now() });
+  if (updates.length === 0) {
+    await scheduleNextRefresh(pool, { legId, snapshot, heldUntil, clock, config });
+  } else {
+    await runTransaction(pool, (client) => recordChanges(client, { legId, report, clock, config }));
+  }
 }

@@ -18,10 +18,11 @@ export async function runWorker({ taskList, pool, logger, signal }) {
     pollInterval: POLL_INTERVAL_MS,
     parsedCronItems: [],
     noHandleSignals: true,
-    // With batching, a failure to record a job's result stops the runner. Without batching, it is
-    // an unhandled rejection.
     preset: {
       worker: {
+        localQueue: { size: CONCURRENT_JOB_COUNT },
+        // With batching, a failure to record a job's result stops the runner. Without batching, it
+        // is an unhandled rejection.
         completeJobBatchDelay: RESULT_BATCH_DELAY_MS,
         failJobBatchDelay: RESULT_BATCH_DELAY_MS,
       },

@@ -24,9 +24,12 @@ export async function lockLegWatches(client, legId) {
   return rows;
 }
 
-export async function isLegWatched(client, legId) {
-  const { rowCount } = await client.query("SELECT FROM watches WHERE leg_id = $1 LIMIT 1", [legId]);
-  return rowCount > 0;
+export async function findAlertStates(client, legId) {
+  const { rows } = await client.query(
+    `SELECT id, alert_state AS "alertState" FROM watches WHERE leg_id = $1`,
+    [legId],
+  );
+  return rows;
 }
 
 export async function insertWatch(client, { deviceKey, legId, pushToken, alertState, expiresAt }) {
