@@ -7,6 +7,7 @@ import { describeDiversion, formatCityPair } from "./route";
 import {
   describeLateness,
   describeStatus,
+  isOutcomeUnknown,
   isRunningLate,
   isUnannouncedDelayLikely,
 } from "./status";
@@ -69,13 +70,14 @@ export function describeFlightRow(entry, { now, clockOptions }) {
   const hasOdds = report !== null && !isCompleted && report.snapshot.status !== "cancelled";
   const prediction = hasOdds ? report.prediction : null;
   const isOutdated = prediction !== null && isPredictionOutdated(prediction, now);
+  const isDelayKnown = report !== null && !isOutcomeUnknown(report.snapshot, { isCompleted });
   const event = getDisplayedEvent(entry);
   const row = {
     date: formatRelativeDate(leg.serviceDate, getDeviceDate(now, clockOptions.timeZone)),
     eventVerb: event.verb,
     eventTime: formatTime(event.time, clockOptions),
     gate: event.gate ? `Gate ${event.gate}` : null,
-    lateness: report && describeLateness(report.snapshot),
+    lateness: isDelayKnown ? describeLateness(report.snapshot) : null,
     diversion: report?.snapshot.status === "diverted" ? describeDiversion(report.snapshot) : null,
     headline: prediction && prediction.headline,
     isUnannouncedDelayLikely: prediction !== null && isUnannouncedDelayLikely(report),

@@ -69,6 +69,10 @@ describe("describeFlightRow", () => {
     expect(describeRow(buildEntry({ isCompleted: true })).onTimeProb).toBeNull();
   });
 
+  test("does not present a completed flight's last estimate as its delay", () => {
+    expect(describeRow({ ...DELAYED_ENTRY, isCompleted: true }).lateness).toBeNull();
+  });
+
   test("tells screen readers that the odds may be outdated", () => {
     const { accessibilityLabel } = describeRow(buildEntry(), FETCH_TIME + 70 * MS_PER_MINUTE);
 

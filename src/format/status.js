@@ -15,12 +15,14 @@ function getStatusTone(flightState) {
   return status === "scheduled" && !isLive ? "muted" : "good";
 }
 
+/** The last report of a completed flight can predate its arrival, or even its departure. */
+export function isOutcomeUnknown({ status }, { isCompleted }) {
+  return isCompleted && !OUTCOME_STATUSES.includes(status);
+}
+
 /** Returns `{ label, tone }` for the status of a snapshot or a rotation leg. */
 export function describeStatus(flightState, { isCompleted = false } = {}) {
-  // The last report of a completed flight can predate its departure, and is then no outcome.
-  if (isCompleted && !OUTCOME_STATUSES.includes(flightState.status)) {
-    return { label: "Completed", tone: "muted" };
-  }
+  if (isOutcomeUnknown(flightState, { isCompleted })) return { label: "Completed", tone: "muted" };
   return { label: getStatusLabel(flightState), tone: getStatusTone(flightState) };
 }
 

@@ -1,7 +1,7 @@
 import { getCurrentDelayMin, isLate } from "@chocks/core/status";
 
 import { describeDiversion } from "../../format/route";
-import { formatSignedNumber } from "../../format/status";
+import { formatSignedNumber, isOutcomeUnknown } from "../../format/status";
 import { UNKNOWN } from "../../format/text";
 import { useClockOptions } from "../../hooks/useClockOptions";
 import { StatusChip } from "../StatusChip";
@@ -11,9 +11,11 @@ import { SplitRow } from "../ui/SplitRow";
 import { ArrivalWindow } from "./ArrivalWindow";
 import { FlightTimes } from "./FlightTimes";
 
-function CurrentDelay({ snapshot }) {
+function CurrentDelay({ snapshot, isCompleted }) {
   if (snapshot.status === "cancelled" || snapshot.status === "diverted") return null;
-  const delayMin = getCurrentDelayMin(snapshot);
+  const delayMin = isOutcomeUnknown(snapshot, { isCompleted })
+    ? null
+    : getCurrentDelayMin(snapshot);
   if (delayMin === null) return <AppText variant="caption">Delay: {UNKNOWN}</AppText>;
   return (
     <AppText variant="code" tone={isLate(delayMin) ? "watch" : "muted"}>
@@ -30,7 +32,7 @@ export function StatusCard({ report, isCompleted }) {
     <Card role="region" aria-label="Status">
       <SplitRow accessible>
         <StatusChip snapshot={snapshot} isCompleted={isCompleted} />
-        <CurrentDelay snapshot={snapshot} />
+        <CurrentDelay snapshot={snapshot} isCompleted={isCompleted} />
       </SplitRow>
       {snapshot.status === "diverted" && (
         <AppText variant="heading">{describeDiversion(snapshot)}</AppText>
