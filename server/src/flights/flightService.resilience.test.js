@@ -65,14 +65,20 @@ describe("optional inputs", () => {
     assert.equal((await service.getReport(LEG_ID)).aircraft.builtYear, 2009);
   });
 
-  test("keep their last value through a short outage, but not a long one", async () => {
+  async function getWeatherAfterOutage(outageMin) {
     const { service, sources, clock } = await createServiceFixture(database);
     await service.getReport(LEG_ID);
     simulateFailure(sources.weather.fetchObservation);
-    clock.advanceMinutes(20);
-    assert.equal((await service.getReport(LEG_ID)).weather.origin.windKt, 8);
-    clock.advanceMinutes(30);
-    assert.equal((await service.getReport(LEG_ID)).weather.origin, null);
+    clock.advanceMinutes(outageMin);
+    return (await service.getReport(LEG_ID)).weather.origin;
+  }
+
+  test("keep their last value through a short outage", async () => {
+    assert.equal((await getWeatherAfterOutage(20)).windKt, 8);
+  });
+
+  test("are missing after a long outage", async () => {
+    assert.equal(await getWeatherAfterOutage(50), null);
   });
 });
 
@@ -150,11 +156,17 @@ describe("the flight's own status", () => {
     assert.equal(Date.parse((await service.getReport(LEG_ID)).snapshot.fetchedAt), clock.now());
   });
 
-  test("a position updates the inbound during an outage, and fetchedAt stays true", async () => {
+  test("a position updates the inbound during an outage", async () => {
+    const { service, feed } = await createOutageFixture();
+    feed.position = buildPosition();
+    const { ops } = await service.getReport(LEG_ID);
+    assert.deepEqual([ops.inbound.status, ops.predictedTurnMin], ["airborne", 9]);
+  });
+
+  test("a position does not renew fetchedAt during an outage", async () => {
     const { service, feed, lastReport } = await createOutageFixture();
     feed.position = buildPosition();
-    const { ops, snapshot } = await service.getReport(LEG_ID);
-    assert.deepEqual([ops.inbound.status, ops.predictedTurnMin], ["airborne", 9]);
+    const { snapshot } = await service.getReport(LEG_ID);
     assert.equal(snapshot.fetchedAt, lastReport.snapshot.fetchedAt);
   });
 

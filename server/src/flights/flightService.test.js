@@ -31,11 +31,15 @@ async function listAlertTypes([firstVersion, ...laterVersions]) {
   return typesByVersion;
 }
 
-test("a report has every part and satisfies the schema", async () => {
+test("a report satisfies the schema", async () => {
   const { service } = await createServiceFixture(database);
   const report = await service.getReport(LEG_ID);
   assert.deepEqual(reportSchema.parse(report), report);
-  assert.equal(Object.values(report).includes(null), false);
+});
+
+test("a report has every part", async () => {
+  const { service } = await createServiceFixture(database);
+  assert.equal(Object.values(await service.getReport(LEG_ID)).includes(null), false);
 });
 
 test("an unknown number is flight_not_found", async () => {

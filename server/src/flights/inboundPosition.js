@@ -80,7 +80,7 @@ function estimateAirborneArrival(position, inbound) {
   return position.seenAt + flyingTimeMs + APPROACH_ALLOWANCE_MS + TAXI_IN_MS;
 }
 
-/** Returns whether the feed's report on `inbound` is silent or overdue, so that a position helps. */
+/** Returns whether the feed's report on `inbound` is stale or overdue, so that a position helps. */
 export function needsPosition(inbound, now) {
   const hasCoordinates = inbound.origin.latitude !== null && inbound.destination.latitude !== null;
   if (!hasCoordinates || hasLanded(inbound) || inbound.phase === "diverted") return false;

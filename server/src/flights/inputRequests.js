@@ -28,7 +28,7 @@ const MAX_AGE_MS = {
   runwayHeadings: MS_PER_DAY,
 };
 // The feed never reports the arrival of some legs.
-const SILENT_LEG_TIMEOUT_MS = 3 * MS_PER_HOUR;
+const UNREPORTED_ARRIVAL_TIMEOUT_MS = 3 * MS_PER_HOUR;
 
 function createRequest(key, maxAgeMs, fetchValue) {
   const getExpiryTime = ({ fetchedAt }) => fetchedAt + maxAgeMs;
@@ -38,7 +38,9 @@ function createRequest(key, maxAgeMs, fetchValue) {
 function canDelayFlight(leg, flight, fetchedAt) {
   if (leg.schedDep >= flight.schedDep || hasEnded(leg) || hasLeftGate(flight)) return false;
   const arrivalTime = getExpectedArrival(leg, fetchedAt) ?? flight.schedDep;
-  return hasFreshLiveReport(leg, fetchedAt) || fetchedAt < arrivalTime + SILENT_LEG_TIMEOUT_MS;
+  return (
+    hasFreshLiveReport(leg, fetchedAt) || fetchedAt < arrivalTime + UNREPORTED_ARRIVAL_TIMEOUT_MS
+  );
 }
 
 function isNearDeparture(flight, now) {

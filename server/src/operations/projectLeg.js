@@ -10,7 +10,7 @@ export const TAXI_IN_MS = 7 * MS_PER_MINUTE;
 const MAX_RECOVERY_BASE_MIN = 15;
 const MAX_RECOVERY_BLOCK_RATIO = 0.1;
 
-/** Returns the lower bound for an event that the feed has not reported. A silent feed sets none. */
+/** Returns the lower bound for an event that the feed has not reported. A stale report sets none. */
 function getPendingEventBound(leg, now) {
   return hasFreshLiveReport(leg, now) ? leg.liveUpdatedAt : -Infinity;
 }

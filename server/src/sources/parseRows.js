@@ -3,16 +3,16 @@ import { z } from "zod";
 import { createSourceError } from "./sourceError.js";
 
 /** Feeds omit an unknown value or send null. Both parse as null. */
-export function allowMissing(schema) {
+export function allowMissingValue(schema) {
   return schema.nullable().default(null);
 }
 
-/** For a descriptive field whose absence misleads nobody: an invalid value parses as null. */
-export function ignoreInvalid(schema) {
-  return allowMissing(schema).catch(null);
+/** For a field that is safe to omit: an invalid value parses as null. */
+export function ignoreInvalidValue(schema) {
+  return allowMissingValue(schema).catch(null);
 }
 
-export const optionalTextSchema = ignoreInvalid(z.string().trim().min(1).max(80));
+export const optionalTextSchema = ignoreInvalidValue(z.string().trim().min(1).max(80));
 
 /**
  * Returns the rows that match `rowSchema`, parsed. Throws `source_failed` if `rows` is not an array

@@ -37,7 +37,7 @@ function describeCrewRisk({ ops }) {
   return "The crew may be near their duty limit, and replacing them would add to the wait.";
 }
 
-function describeBeforeDeparture(situation) {
+function describePendingDeparture(situation) {
   return [
     describeLikelyArrival(situation),
     describeWorstCase(situation),
@@ -45,7 +45,7 @@ function describeBeforeDeparture(situation) {
   ];
 }
 
-function describeDistant(situation) {
+function describeDistantFlight(situation) {
   const { prediction, destination } = situation;
   if (prediction === null) return [describeLikelyArrival(situation)];
   const onTimeCount = Math.min(Math.max(Math.round(prediction.onTimeProb / 10), 1), 9);
@@ -59,13 +59,13 @@ function describeOverdueArrival() {
   return ["It may well be on the ground already: flight updates sometimes lag or stop altogether."];
 }
 
-function describeLanded({ prediction, snapshot }) {
+function describeLandedFlight({ prediction, snapshot }) {
   const delayMin = prediction?.delayP50 ?? snapshot.arrDelayMin;
   if (delayMin === null) return ["The doors should open shortly."];
   return [`You should be at the gate shortly, ${formatEstimatedTiming(delayMin)}.`];
 }
 
-function describeArrived({ leg, snapshot }) {
+function describeArrivedFlight({ leg, snapshot }) {
   const isInternational = leg.originCountry !== leg.destCountry;
   return [
     snapshot.arrGate === null ? null : `It came in at gate ${snapshot.arrGate}.`,
@@ -75,14 +75,14 @@ function describeArrived({ leg, snapshot }) {
   ];
 }
 
-function describeCancelled({ destination }) {
+function describeCancelledFlight({ destination }) {
   return [
     `The airline will usually offer you another flight to ${destination}.`,
     "Seats on the next ones can go quickly.",
   ];
 }
 
-function describeDiverted({ destination }) {
+function describeDivertedFlight({ destination }) {
   return [
     `The airline will either fly on to ${destination} when it can or arrange another way there.`,
     "Until it decides, there is no reliable arrival time.",
@@ -90,18 +90,18 @@ function describeDiverted({ destination }) {
 }
 
 const DESCRIBERS_BY_STAGE = {
-  distant: describeDistant,
-  upcoming: describeBeforeDeparture,
-  delayed: describeBeforeDeparture,
-  boarding: describeBeforeDeparture,
-  departureOverdue: describeBeforeDeparture,
+  distant: describeDistantFlight,
+  upcoming: describePendingDeparture,
+  delayed: describePendingDeparture,
+  boarding: describePendingDeparture,
+  departureOverdue: describePendingDeparture,
   underWay: (situation) => [describeLikelyArrival(situation), describeWorstCase(situation)],
   arrivalOverdue: describeOverdueArrival,
-  landed: describeLanded,
-  arrived: describeArrived,
+  landed: describeLandedFlight,
+  arrived: describeArrivedFlight,
   finished: () => ["This flight is over, so nothing more will change."],
-  cancelled: describeCancelled,
-  diverted: describeDiverted,
+  cancelled: describeCancelledFlight,
+  diverted: describeDivertedFlight,
 };
 
 /** Returns the "What to expect" paragraph. */

@@ -15,7 +15,7 @@ function formatLeadTime(minutesToDeparture) {
   return dayCount < 60 ? "weeks" : "months";
 }
 
-function describeDistant({ flightCode, origin, destination, minutesToDeparture }) {
+function describeDistantFlight({ flightCode, origin, destination, minutesToDeparture }) {
   const leadTime = formatLeadTime(minutesToDeparture);
   return [
     `${flightCode} from ${origin} to ${destination} is still ${leadTime} away.`,
@@ -32,7 +32,7 @@ function describeCircumstances(situation) {
   return inbound.isDelayCause ? [sentence, ...disruptions] : [...disruptions, sentence];
 }
 
-function describeUpcoming(situation) {
+function describeUpcomingFlight(situation) {
   const { flightCode, destination, snapshot } = situation;
   const inbound = describeInbound(situation);
   const disruptions = describeDisruptions(situation);
@@ -48,7 +48,7 @@ function describeUpcoming(situation) {
   return [`${flightCode} to ${destination} is ${state}.`, ...describeCircumstances(situation)];
 }
 
-function describeDelayed(situation) {
+function describeDelayedFlight(situation) {
   const { flightCode, origin, snapshot } = situation;
   const circumstances = describeCircumstances(situation);
   if (!isLate(snapshot.depDelayMin)) {
@@ -92,7 +92,7 @@ function formatTimingSuffix(delayMin) {
   return delayMin === null ? "" : ` ${formatTiming(delayMin)}`;
 }
 
-function describeUnderWay(situation) {
+function describeDepartedFlight(situation) {
   const { flightCode, origin, destination, snapshot } = situation;
   const timing = formatTimingSuffix(snapshot.depDelayMin);
   const lead =
@@ -106,7 +106,7 @@ function describeOverdueArrival({ flightCode, destination }) {
   return [`${flightCode} was due in ${destination} by now, but no landing has been reported.`];
 }
 
-function describeLanded({ flightCode, destination, snapshot }) {
+function describeLandedFlight({ flightCode, destination, snapshot }) {
   const gate = snapshot.arrGate === null ? "the gate" : `gate ${snapshot.arrGate}`;
   return [`${flightCode} has landed in ${destination} and is heading for ${gate}.`];
 }
@@ -119,14 +119,14 @@ function formatDepartureSuffix({ snapshot, origin }) {
   return `, ${link} leaving ${origin} ${formatTiming(depDelayMin)}`;
 }
 
-function describeArrived(situation) {
+function describeArrivedFlight(situation) {
   const { flightCode, destination, snapshot } = situation;
   if (snapshot.arrDelayMin === null) return [`${flightCode} has arrived in ${destination}.`];
   const timing = formatTiming(snapshot.arrDelayMin);
   return [`${flightCode} reached ${destination} ${timing}${formatDepartureSuffix(situation)}.`];
 }
 
-function describeCancelled(situation) {
+function describeCancelledFlight(situation) {
   const { flightCode, origin, destination } = situation;
   return [
     `${flightCode} from ${origin} to ${destination} has been cancelled.`,
@@ -143,17 +143,17 @@ function describeDiversion({ flightCode, origin, destination, diversion, leg, sn
 }
 
 const DESCRIBERS_BY_STAGE = {
-  distant: describeDistant,
-  upcoming: describeUpcoming,
-  delayed: describeDelayed,
+  distant: describeDistantFlight,
+  upcoming: describeUpcomingFlight,
+  delayed: describeDelayedFlight,
   boarding: describeBoarding,
   departureOverdue: describeOverdueDeparture,
-  underWay: describeUnderWay,
+  underWay: describeDepartedFlight,
   arrivalOverdue: describeOverdueArrival,
-  landed: describeLanded,
-  arrived: describeArrived,
-  finished: describeArrived,
-  cancelled: describeCancelled,
+  landed: describeLandedFlight,
+  arrived: describeArrivedFlight,
+  finished: describeArrivedFlight,
+  cancelled: describeCancelledFlight,
   diverted: (situation) => [describeDiversion(situation), ...describeDisruptions(situation)],
 };
 

@@ -40,7 +40,7 @@ function adviseConnection(situation) {
   return `If you have a tight connection in ${situation.destination}, ask the airline about a backup.`;
 }
 
-function adviseDistant({ prediction, destination }) {
+function adviseDistantFlight({ prediction, destination }) {
   const needsBuffer = prediction !== null && isLate(prediction.delayP90);
   return [
     "Nothing to do yet: check back the day before.",
@@ -69,7 +69,7 @@ function adviseGateTime(situation) {
   return `Keep to your plans, and be at ${gate} in time for boarding.`;
 }
 
-function adviseBeforeDeparture(situation) {
+function advisePendingDeparture(situation) {
   return [
     adviseGateTime(situation),
     describeRights(situation) ?? adviseConnection(situation),
@@ -83,7 +83,7 @@ function adviseOnwardFlight(situation, defaultAdvice) {
     : defaultAdvice;
 }
 
-function adviseUnderWay(situation) {
+function adviseDepartedFlight(situation) {
   return [
     adviseOnwardFlight(situation, "If you're on board, there's nothing you need to do."),
     describeRights(situation),
@@ -95,7 +95,7 @@ function adviseOverdueArrival({ destination }) {
   return [formatGreeterAdvice(`Check with the airline or the arrivals board in ${destination}.`)];
 }
 
-function adviseAfterLanding(situation) {
+function adviseLandedFlight(situation) {
   return [
     adviseOnwardFlight(situation, "If you're connecting, check the screens for your next gate."),
     describeRights(situation),
@@ -103,13 +103,13 @@ function adviseAfterLanding(situation) {
   ];
 }
 
-function adviseFinished(situation) {
+function adviseFinishedFlight(situation) {
   const rights = describeRights(situation);
   if (rights === null) return ["There's nothing more to do."];
   return [rights, "Keep your boarding pass, and claim from the airline."];
 }
 
-function adviseCancelled(situation) {
+function adviseCancelledFlight(situation) {
   return [
     "Rebook now in the airline's app or at its desk.",
     describeRights(situation),
@@ -117,7 +117,7 @@ function adviseCancelled(situation) {
   ];
 }
 
-function adviseDiverted(situation) {
+function adviseDivertedFlight(situation) {
   return [
     "Talk to the airline before making your own way, and keep receipts for any extra costs.",
     describeRights(situation),
@@ -126,18 +126,18 @@ function adviseDiverted(situation) {
 }
 
 const ADVISERS_BY_STAGE = {
-  distant: adviseDistant,
-  upcoming: adviseBeforeDeparture,
-  delayed: adviseBeforeDeparture,
-  boarding: adviseBeforeDeparture,
-  departureOverdue: adviseBeforeDeparture,
-  underWay: adviseUnderWay,
+  distant: adviseDistantFlight,
+  upcoming: advisePendingDeparture,
+  delayed: advisePendingDeparture,
+  boarding: advisePendingDeparture,
+  departureOverdue: advisePendingDeparture,
+  underWay: adviseDepartedFlight,
   arrivalOverdue: adviseOverdueArrival,
-  landed: adviseAfterLanding,
-  arrived: adviseAfterLanding,
-  finished: adviseFinished,
-  cancelled: adviseCancelled,
-  diverted: adviseDiverted,
+  landed: adviseLandedFlight,
+  arrived: adviseLandedFlight,
+  finished: adviseFinishedFlight,
+  cancelled: adviseCancelledFlight,
+  diverted: adviseDivertedFlight,
 };
 
 /** Returns the "What to do" paragraph: for the traveller, then for whoever meets the flight. */

@@ -4,7 +4,7 @@ import { getMinutesBetween } from "@chocks/core/time";
 
 const DISTANT_MIN_LEAD_MIN = 48 * 60;
 const OVERDUE_DEPARTURE_MIN = 15;
-// A boarding or airborne status is positive evidence, so it stands for longer past its time.
+// A boarding or airborne status is positive evidence, so its overdue threshold is longer.
 const OVERDUE_STATUS_MIN = 90;
 const FINISHED_AFTER_MIN = 60;
 

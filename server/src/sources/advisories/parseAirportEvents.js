@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { allowMissing, ignoreInvalid, optionalTextSchema } from "../parseRows.js";
+import { allowMissingValue, ignoreInvalidValue, optionalTextSchema } from "../parseRows.js";
 import { describeReason } from "./describeReason.js";
 import { findClosureIntervals } from "./parseClosure.js";
 
@@ -19,12 +19,12 @@ function parseDurationMin(text) {
   return Number(hours) * 60 + Number(minutes);
 }
 
-const timeSchema = allowMissing(z.iso.datetime({ offset: true }).transform(Date.parse));
+const timeSchema = allowMissingValue(z.iso.datetime({ offset: true }).transform(Date.parse));
 const numberSchema = z
   .union([z.number(), z.string().min(1).transform(Number)])
   .pipe(z.number().min(0).transform(Math.round));
 // Durations arrive as 36, "15" or "1 hour and 5 minutes".
-const minutesSchema = ignoreInvalid(
+const minutesSchema = ignoreInvalidValue(
   z.union([numberSchema, z.string().regex(DURATION_PATTERN).transform(parseDurationMin)]),
 );
 
@@ -33,11 +33,11 @@ const programmeSchema = z
     impactingCondition: optionalTextSchema,
     startTime: timeSchema,
     endTime: timeSchema,
-    programExpirationTime: ignoreInvalid(timeSchema),
+    programExpirationTime: ignoreInvalidValue(timeSchema),
     avgDelay: minutesSchema,
     maxDelay: minutesSchema,
-    departureScope: ignoreInvalid(numberSchema.pipe(z.number().positive())),
-    includedFacilities: ignoreInvalid(z.array(z.string()).min(1)),
+    departureScope: ignoreInvalidValue(numberSchema.pipe(z.number().positive())),
+    includedFacilities: ignoreInvalidValue(z.array(z.string()).min(1)),
   })
   .transform((programme) => ({
     reason: describeReason(programme.impactingCondition),
@@ -78,14 +78,14 @@ const noticeSchema = z.object({
 
 export const airportEventsRowSchema = z.object({
   airportId: z.string().regex(/^[A-Z\d]{3,4}$/),
-  groundStop: allowMissing(programmeSchema),
-  groundDelay: allowMissing(programmeSchema),
-  departureDelay: allowMissing(generalDelaySchema),
-  arrivalDelay: allowMissing(generalDelaySchema),
-  deicing: allowMissing(deicingSchema),
-  airportClosure: allowMissing(noticeSchema),
-  // Usually irrelevant to airlines, so an unreadable one must not cost the airport's other events.
-  freeForm: ignoreInvalid(noticeSchema),
+  groundStop: allowMissingValue(programmeSchema),
+  groundDelay: allowMissingValue(programmeSchema),
+  departureDelay: allowMissingValue(generalDelaySchema),
+  arrivalDelay: allowMissingValue(generalDelaySchema),
+  deicing: allowMissingValue(deicingSchema),
+  airportClosure: allowMissingValue(noticeSchema),
+  // Usually irrelevant to airlines, so an invalid one must not invalidate the whole row.
+  freeForm: ignoreInvalidValue(noticeSchema),
 });
 
 function createAdvisory(type, airportIata, fields) {

@@ -1,7 +1,7 @@
 import { MS_PER_DAY } from "@chocks/core/time";
 import { z } from "zod";
 
-import { ignoreInvalid, optionalTextSchema, parseObject } from "../parseRows.js";
+import { ignoreInvalidValue, optionalTextSchema, parseObject } from "../parseRows.js";
 
 const MS_PER_YEAR = 365.25 * MS_PER_DAY;
 
@@ -11,7 +11,7 @@ export const registrationSchema = z
   .toUpperCase()
   .regex(/^[A-Z\d-]{2,10}$/);
 
-const yearOfDateSchema = ignoreInvalid(
+const yearOfDateSchema = ignoreInvalidValue(
   z
     .string()
     .regex(/^(19|20)\d{2}-/)
@@ -26,7 +26,7 @@ const aircraftSchema = z.object({
   rolloutDate: yearOfDateSchema,
   firstFlightDate: yearOfDateSchema,
   deliveryDate: yearOfDateSchema,
-  ageYears: ignoreInvalid(z.number().min(0).max(100)),
+  ageYears: ignoreInvalidValue(z.number().min(0).max(100)),
 });
 
 // `deliveryDate` may be a delivery to a later owner, so it comes last. `registrationDate` is when

@@ -2,10 +2,10 @@ import { z } from "zod";
 
 import { findAirport, findAirportByIcao } from "../../reference/airports.js";
 import { getZoneOffsetMin } from "../../reference/localTime.js";
-import { ignoreInvalid, optionalTextSchema } from "../parseRows.js";
+import { ignoreInvalidValue, optionalTextSchema } from "../parseRows.js";
 
 function createCodeSchema(pattern) {
-  return ignoreInvalid(z.string().toUpperCase().regex(pattern));
+  return ignoreInvalidValue(z.string().toUpperCase().regex(pattern));
 }
 
 function isTimeZone(name) {
@@ -34,8 +34,8 @@ export const airportSchema = z
     name: optionalTextSchema,
     municipalityName: optionalTextSchema,
     countryCode: createCodeSchema(/^[A-Z]{2}$/),
-    timeZone: ignoreInvalid(z.string().refine(isTimeZone)),
-    location: ignoreInvalid(z.object({ lat: z.number(), lon: z.number() })),
+    timeZone: ignoreInvalidValue(z.string().refine(isTimeZone)),
+    location: ignoreInvalidValue(z.object({ lat: z.number(), lon: z.number() })),
   })
   .transform(completeAirport)
   .refine(({ iata, timeZone }) => iata !== null && timeZone !== null);

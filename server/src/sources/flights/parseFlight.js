@@ -4,7 +4,7 @@ import { MS_PER_MINUTE } from "@chocks/core/time";
 import { z } from "zod";
 
 import { createFlight } from "../../flights/flightRecord.js";
-import { ignoreInvalid, optionalTextSchema } from "../parseRows.js";
+import { ignoreInvalidValue, optionalTextSchema } from "../parseRows.js";
 import { findOperatorCode } from "./findOperatorCode.js";
 import { registrationSchema } from "./parseAircraft.js";
 import {
@@ -42,13 +42,13 @@ export const flightRowSchema = z.object({
   codeshareStatus: optionalTextSchema,
   isCargo: z.boolean().catch(false),
   callSign: optionalTextSchema,
-  lastUpdatedUtc: ignoreInvalid(utcTimeSchema),
+  lastUpdatedUtc: ignoreInvalidValue(utcTimeSchema),
   departure: movementSchema.extend({ scheduledTime: scheduledTimeSchema }),
   arrival: movementSchema,
-  aircraft: ignoreInvalid(
-    z.object({ reg: ignoreInvalid(registrationSchema), model: optionalTextSchema }),
+  aircraft: ignoreInvalidValue(
+    z.object({ reg: ignoreInvalidValue(registrationSchema), model: optionalTextSchema }),
   ),
-  airline: ignoreInvalid(z.object({ name: optionalTextSchema })),
+  airline: ignoreInvalidValue(z.object({ name: optionalTextSchema })),
 });
 
 function readTimes({ departure, arrival }, feedPhase, now) {

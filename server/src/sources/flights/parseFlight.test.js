@@ -127,7 +127,7 @@ const CASES = {
     row: { departure: { revisedTime: { utc: "2027-01-07T10:40:00", local: "" } } },
     expected: { estDep: parseUtc("10:40") },
   },
-  "an invalid registration costs only the registration": {
+  "an invalid registration is null in an otherwise valid row": {
     row: { aircraft: { reg: "../G-TTNA", model: "Airbus A320 NEO" } },
     expected: { registration: null, aircraftModel: "Airbus A320 NEO" },
   },

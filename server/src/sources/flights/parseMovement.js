@@ -3,7 +3,7 @@ import { isLate } from "@chocks/core/status";
 import { getMinutesBetween, MS_PER_MINUTE } from "@chocks/core/time";
 import { z } from "zod";
 
-import { allowMissing, optionalTextSchema } from "../parseRows.js";
+import { allowMissingValue, optionalTextSchema } from "../parseRows.js";
 import { airportSchema } from "./parseAirport.js";
 
 const LONG_TAXI_OUT_MS = 30 * MS_PER_MINUTE;
@@ -23,7 +23,7 @@ export const scheduledTimeSchema = z.object({
   local: dateTimeTextSchema.refine((text) => !Number.isNaN(Date.parse(text))),
 });
 
-const optionalTimeSchema = allowMissing(z.object({ utc: utcTimeSchema }));
+const optionalTimeSchema = allowMissingValue(z.object({ utc: utcTimeSchema }));
 
 export const movementSchema = z.object({
   airport: airportSchema,
@@ -53,16 +53,16 @@ function readLiveTimes(movement) {
  * estimate and the actual, so `hasHappened` (from the status) and `now` decide which it is.
  */
 function classifyTimes(movement, { gateTime, runwayTime, earliestGateTime }, { hasHappened, now }) {
-  const keepIfActual = (time) => (hasHappened && time !== null && time <= now ? time : null);
+  const getActualTime = (time) => (hasHappened && time !== null && time <= now ? time : null);
   const scheduledTime = movement.scheduledTime?.utc ?? null;
   // A runway time alone yields a gate estimate only when even the earliest gate time is late.
   const isLateAtBest = isLate(getMinutesBetween(scheduledTime, earliestGateTime));
   const estimate = gateTime ?? (isLateAtBest ? earliestGateTime : null);
-  const actual = keepIfActual(gateTime);
+  const actual = getActualTime(gateTime);
   return {
     estimate: actual === null ? estimate : null,
     actual,
-    actualRunwayTime: keepIfActual(runwayTime),
+    actualRunwayTime: getActualTime(runwayTime),
   };
 }
 

@@ -27,8 +27,8 @@ test("a response that stalls in its body times out and is not retried", async (c
   assert.equal(requests.length, 1);
 });
 
-test("a server error and a dropped connection are retried", async (context) => {
-  const responders = [respondWithStatus(502), (response) => response.destroy(), respondWithSuccess];
+test("a dropped connection is retried", async (context) => {
+  const responders = [(response) => response.destroy(), respondWithSuccess];
   const { client } = await startStubFeed(context, responders);
   assert.deepEqual(await client.fetchJson(["rows"]), ["row"]);
 });

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from "@chocks/core/time";
 import { z } from "zod";
 
-import { allowMissing, optionalTextSchema, parseObject, parseRows } from "../parseRows.js";
+import { allowMissingValue, optionalTextSchema, parseObject, parseRows } from "../parseRows.js";
 
 // readsb's own validity limit for `lat` and `lon`.
 const MAX_FIX_AGE_SECONDS = 60;
@@ -23,12 +23,12 @@ const aircraftRowSchema = z.object({
   type: optionalTextSchema,
   category: optionalTextSchema,
   r: optionalTextSchema,
-  alt_baro: allowMissing(z.union([z.number(), z.literal("ground")])),
-  gs: allowMissing(z.number().min(0)),
-  track: allowMissing(z.number().min(0).max(360)),
-  lat: allowMissing(z.number().min(-90).max(90)),
-  lon: allowMissing(z.number().min(-180).max(180)),
-  seen_pos: allowMissing(z.number().min(0)),
+  alt_baro: allowMissingValue(z.union([z.number(), z.literal("ground")])),
+  gs: allowMissingValue(z.number().min(0)),
+  track: allowMissingValue(z.number().min(0).max(360)),
+  lat: allowMissingValue(z.number().min(-90).max(90)),
+  lon: allowMissingValue(z.number().min(-180).max(180)),
+  seen_pos: allowMissingValue(z.number().min(0)),
 });
 
 // Signal type `adsb_icao_nt` is a non-transponder emitter; category C is a vehicle or an obstacle.

@@ -2,7 +2,7 @@
 // text, so weather named in remarks or in a trend does not count as present weather.
 import { z } from "zod";
 
-import { allowMissing } from "../parseRows.js";
+import { allowMissingValue } from "../parseRows.js";
 
 export const METRES_PER_STATUTE_MILE = 1609.344;
 
@@ -25,7 +25,7 @@ const UNKNOWN_CONDITIONS = {
   weatherCodes: [],
 };
 
-const windSpeedSchema = allowMissing(z.number().min(0).max(250));
+const windSpeedSchema = allowMissingValue(z.number().min(0).max(250));
 
 /** Parses Unix seconds to epoch ms. */
 export const unixTimeSchema = z
@@ -35,14 +35,19 @@ export const unixTimeSchema = z
   .transform((seconds) => seconds * 1000);
 
 export const conditionFieldsSchema = z.object({
-  wdir: allowMissing(z.union([z.number().min(0).max(360), z.literal("VRB")])),
+  wdir: allowMissingValue(z.union([z.number().min(0).max(360), z.literal("VRB")])),
   wspd: windSpeedSchema,
   wgst: windSpeedSchema,
-  visib: allowMissing(z.union([z.number(), z.string()])),
-  vertVis: allowMissing(z.number().min(0)),
-  wxString: allowMissing(z.string()),
-  clouds: allowMissing(
-    z.array(z.object({ cover: allowMissing(z.string()), base: allowMissing(z.number().min(0)) })),
+  visib: allowMissingValue(z.union([z.number(), z.string()])),
+  vertVis: allowMissingValue(z.number().min(0)),
+  wxString: allowMissingValue(z.string()),
+  clouds: allowMissingValue(
+    z.array(
+      z.object({
+        cover: allowMissingValue(z.string()),
+        base: allowMissingValue(z.number().min(0)),
+      }),
+    ),
   ),
 });
 

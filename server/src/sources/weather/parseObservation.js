@@ -1,9 +1,9 @@
 import { z } from "zod";
 
-import { allowMissing } from "../parseRows.js";
+import { allowMissingValue } from "../parseRows.js";
 import { conditionFieldsSchema, readConditions, unixTimeSchema } from "./parseConditions.js";
 
-const temperatureSchema = allowMissing(z.number().min(-100).max(70));
+const temperatureSchema = allowMissingValue(z.number().min(-100).max(70));
 
 export const metarRowSchema = conditionFieldsSchema.extend({
   icaoId: z.string(),
@@ -12,7 +12,7 @@ export const metarRowSchema = conditionFieldsSchema.extend({
   temp: temperatureSchema,
   dewp: temperatureSchema,
   // A METAR gives hundreds of feet, although the feed's schema says feet.
-  vertVis: allowMissing(
+  vertVis: allowMissingValue(
     z
       .number()
       .min(0)

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { allowMissing, ignoreInvalid } from "../parseRows.js";
+import { allowMissingValue, ignoreInvalidValue } from "../parseRows.js";
 
 const runwaySchema = z.object({
   // A runway has two ends, as in "04L/22R". A helipad ("H1") does not.
@@ -13,7 +13,7 @@ const runwaySchema = z.object({
 
 export const airportRowSchema = z.object({
   icaoId: z.string(),
-  runways: allowMissing(z.array(ignoreInvalid(runwaySchema))),
+  runways: allowMissingValue(z.array(ignoreInvalidValue(runwaySchema))),
 });
 
 /** Returns one true heading per runway of a row parsed by `airportRowSchema`, or null if none. */

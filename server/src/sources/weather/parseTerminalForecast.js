@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { allowMissing, parseRows } from "../parseRows.js";
+import { allowMissingValue, parseRows } from "../parseRows.js";
 import { conditionFieldsSchema, readConditions, unixTimeSchema } from "./parseConditions.js";
 
 export const tafRowSchema = z.object({
@@ -12,9 +12,9 @@ export const tafRowSchema = z.object({
 const changeGroupSchema = conditionFieldsSchema.extend({
   timeFrom: unixTimeSchema,
   timeTo: unixTimeSchema,
-  timeBec: allowMissing(unixTimeSchema),
-  fcstChange: allowMissing(z.enum(["FM", "BECMG", "TEMPO", "PROB"])),
-  probability: allowMissing(z.number().min(0).max(100)),
+  timeBec: allowMissingValue(unixTimeSchema),
+  fcstChange: allowMissingValue(z.enum(["FM", "BECMG", "TEMPO", "PROB"])),
+  probability: allowMissingValue(z.number().min(0).max(100)),
 });
 
 function isTemporaryGroup({ fcstChange }) {
