@@ -1,4 +1,5 @@
 // One-line texts for alerts and the timeline. Each names the flight first, for the lock screen.
+import { getDestinationName, getOriginName } from "./airportNames.js";
 import { formatShortDuration } from "./duration.js";
 import { formatFlightCode } from "./flightCode.js";
 import { addMinutesToIsoTime, getClockFields } from "./time.js";
@@ -16,21 +17,13 @@ const PREVIOUS_STATUS_PHRASES = {
 };
 
 function formatAirportClockTime(isoTime) {
-  const { hour, minute } = getClockFields(isoTime, "local");
+  const { hour, minute } = getClockFields(isoTime);
   return `${hour % 12 || 12}:${String(minute).padStart(2, "0")} ${hour < 12 ? "AM" : "PM"}`;
 }
 
 function formatDelay(delayMin) {
   if (delayMin === 0) return "on schedule";
   return `${formatShortDuration(Math.abs(delayMin))} ${delayMin > 0 ? "late" : "early"}`;
-}
-
-function getOriginName(leg) {
-  return leg.originCity ?? leg.originIata;
-}
-
-function getDestinationName(leg) {
-  return leg.destCity ?? leg.destIata;
 }
 
 function formatStatusPhrase(status, { leg, snapshot }) {

@@ -37,20 +37,12 @@ export function getMinutesBetween(start, end) {
   return differenceInMinutes(end, start, { roundingMethod: "round" });
 }
 
-/**
- * Returns `{ date, hour, minute }` of `isoTime` at the airport (timeMode "local") or on this device
- * (timeMode "device"). Airport time comes from the string's own offset, so no zone database is used.
- */
-export function getClockFields(isoTime, timeMode) {
-  const instant = new Date(isoTime);
-  const displayedTime =
-    timeMode === "device"
-      ? formatIsoTime(instant.getTime(), -instant.getTimezoneOffset())
-      : isoTime;
+/** Returns `{ date, hour, minute }` of `isoTime` at its own offset. */
+export function getClockFields(isoTime) {
   return {
-    date: displayedTime.slice(0, 10),
-    hour: Number(displayedTime.slice(11, 13)),
-    minute: Number(displayedTime.slice(14, 16)),
+    date: isoTime.slice(0, 10),
+    hour: Number(isoTime.slice(11, 13)),
+    minute: Number(isoTime.slice(14, 16)),
   };
 }
 
@@ -60,11 +52,8 @@ export function getDaysBetween(startDate, endDate) {
 }
 
 /** Returns "+1", "+2" or "−1" for `isoTime` relative to `referenceTime`, or "" on the same date. */
-export function formatDayMarker(referenceTime, isoTime, timeMode) {
-  const dayCount = getDaysBetween(
-    getClockFields(referenceTime, timeMode).date,
-    getClockFields(isoTime, timeMode).date,
-  );
+export function formatDayMarker(referenceTime, isoTime) {
+  const dayCount = getDaysBetween(getClockFields(referenceTime).date, getClockFields(isoTime).date);
   if (dayCount === 0) return "";
   return dayCount > 0 ? `+${dayCount}` : `−${-dayCount}`;
 }

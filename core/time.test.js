@@ -14,22 +14,14 @@ const DAY_MARKER_CASES = [
 
 for (const [name, departure, arrival, expectedMarker] of DAY_MARKER_CASES) {
   test(`${name} has the day marker "${expectedMarker}"`, () => {
-    assert.equal(formatDayMarker(departure, arrival, "local"), expectedMarker);
+    assert.equal(formatDayMarker(departure, arrival), expectedMarker);
   });
 }
 
-test("local mode keeps a Taipei date on a device in Berlin", () => {
-  assert.deepEqual(getClockFields("2027-01-08T00:30:00+08:00", "local"), {
+test("getClockFields keeps a Taipei date on a device in Berlin", () => {
+  assert.deepEqual(getClockFields("2027-01-08T00:30:00+08:00"), {
     date: "2027-01-08",
     hour: 0,
-    minute: 30,
-  });
-});
-
-test("device mode converts a Taipei time to Berlin time", () => {
-  assert.deepEqual(getClockFields("2027-01-08T00:30:00+08:00", "device"), {
-    date: "2027-01-07",
-    hour: 17,
     minute: 30,
   });
 });

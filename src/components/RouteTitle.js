@@ -1,6 +1,7 @@
+import { getDestinationName, getOriginName } from "@chocks/core/airportNames";
 import { Text, View } from "react-native";
 
-import { formatCityPair, getDestinationName, getOriginName } from "../format/route";
+import { formatCityPair } from "../format/route";
 import { NO_BREAK_SPACE } from "../format/text";
 import { AppText } from "./ui/AppText";
 

@@ -1,7 +1,7 @@
+import { getOriginName } from "@chocks/core/airportNames";
 import { formatShortDuration } from "@chocks/core/duration";
 import { formatFlightCode } from "@chocks/core/flightCode";
 
-import { getOriginName } from "./route";
 import { getProbabilityTone } from "./status";
 import { UNKNOWN } from "./text";
 

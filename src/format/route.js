@@ -1,10 +1,4 @@
-export function getOriginName(leg) {
-  return leg.originCity ?? leg.originIata;
-}
-
-export function getDestinationName(leg) {
-  return leg.destCity ?? leg.destIata;
-}
+import { getDestinationName, getOriginName } from "@chocks/core/airportNames";
 
 export function formatCityPair(leg) {
   return `${getOriginName(leg)} to ${getDestinationName(leg)}`;

@@ -25,7 +25,7 @@ describe("times", () => {
       const times = { schedDep: Date.parse(schedDep), schedArr: Date.parse(schedArr) };
       const leg = buildLeg(buildFlight({ originIata, destIata, ...times }));
       assert.deepEqual([leg.schedDep, leg.schedArr], [schedDep, schedArr]);
-      assert.equal(formatDayMarker(leg.schedDep, leg.schedArr, "local"), expectedMarker);
+      assert.equal(formatDayMarker(leg.schedDep, leg.schedArr), expectedMarker);
     });
   }
 

@@ -1,3 +1,4 @@
+import { getDestinationName, getOriginName } from "@chocks/core/airportNames";
 import { formatFlightCode } from "@chocks/core/flightCode";
 import { getArrivalTime, getCurrentDelayMin, getDepartureTime } from "@chocks/core/status";
 import { getMinutesBetween } from "@chocks/core/time";
@@ -70,8 +71,8 @@ export function buildSituation({ leg, snapshot, prediction, ops, weather }, now)
     stage: getStage(snapshot, now),
     minutesToDeparture: getMinutesBetween(now, snapshot.schedDep),
     flightCode: formatFlightCode(leg),
-    origin: leg.originCity ?? leg.originIata,
-    destination: leg.destCity ?? leg.destIata,
+    origin: getOriginName(leg),
+    destination: getDestinationName(leg),
     diversion: snapshot.diversionCity ?? snapshot.diversionIata,
   };
 }

@@ -1,7 +1,7 @@
+import { getDestinationName, getOriginName } from "@chocks/core/airportNames";
 import { clsx } from "clsx";
 import { View } from "react-native";
 
-import { getDestinationName, getOriginName } from "../../format/route";
 import { formatEnumValue, UNKNOWN } from "../../format/text";
 import { DetailRow, Rating } from "../ui/DetailRow";
 import { TONE_CLASSES } from "../ui/tones";

@@ -1,6 +1,6 @@
+import { getDestinationName, getOriginName } from "@chocks/core/airportNames";
 import { View } from "react-native";
 
-import { getDestinationName, getOriginName } from "../../format/route";
 import { formatEnumValue } from "../../format/text";
 import { formatAge } from "../../format/times";
 import { formatPrecipitation, formatVisibility, formatWind } from "../../format/weather";
