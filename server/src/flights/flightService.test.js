@@ -167,6 +167,14 @@ test("an empty search by registration leaves the crew duty unknown", async () =>
   assert.equal((await service.getReport(LEG_ID)).ops.crewDutyUsedMin, null);
 });
 
+test("an empty search by registration keeps a known inbound", async () => {
+  const { service, sources, clock } = await createServiceFixture(database);
+  await service.getReport(LEG_ID);
+  sources.flights.fetchFlightsByRegistration.mock.mockImplementation(async () => []);
+  clock.advanceMinutes(3);
+  assert.equal((await service.getReport(LEG_ID)).snapshot.inboundFlightCode, "UA 700");
+});
+
 test("an inbound from across the date line is found on the next local date", async () => {
   const { service, feed } = await createServiceFixture(database);
   feed.flights = [

@@ -73,9 +73,12 @@ export function createRotationRequest({ flights }, status, options) {
       if (record.fetchedAt >= status.fetchedAt) return status.expiresAt;
       return record.fetchedAt + getRotationMaxAgeMs(record, status, options);
     },
-    fetchValue() {
+    async fetchValue(previousLegs) {
       const priority = hasLeftGate(flight) ? PRIORITY.low : PRIORITY.medium;
-      return flights.fetchFlightsByRegistration({ registration, serviceDate }, { priority });
+      const query = { registration, serviceDate };
+      const legs = await flights.fetchFlightsByRegistration(query, { priority });
+      // The status still names this aircraft, so an empty response is a gap in the feed.
+      return legs.length > 0 ? legs : (previousLegs ?? []);
     },
   };
 }
