@@ -20,9 +20,8 @@ export async function runWorker({ taskList, pool, logger, signal }) {
     noHandleSignals: true,
     preset: {
       worker: {
-        localQueue: { size: CONCURRENT_JOB_COUNT },
         // With batching, a failure to record a job's result stops the runner. Without batching, it
-        // is an unhandled rejection.
+        // is an unhandled rejection. `localQueue` stays off because it causes one in an outage.
         completeJobBatchDelay: RESULT_BATCH_DELAY_MS,
         failJobBatchDelay: RESULT_BATCH_DELAY_MS,
       },
