@@ -1,9 +1,9 @@
 import { formatShortDuration } from "@chocks/core/duration";
+import { MINUTES_PER_DAY } from "@chocks/core/time";
 
 import { formatDateWithYear } from "./dates";
 
 const HEADLINE_FORECAST_PERCENT = 80;
-const MINUTES_PER_DAY = 24 * 60;
 
 /** Returns a label for `horizonMin` minutes before departure, such as "2 h" or "3 days". */
 export function formatHorizon(horizonMin) {

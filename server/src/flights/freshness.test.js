@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { MS_PER_MINUTE } from "@chocks/core/time";
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from "@chocks/core/time";
 import fc from "fast-check";
 
 import { buildFlight, getRelativeTime } from "../testing/buildFacts.js";
@@ -9,7 +9,6 @@ import { buildSnapshot } from "./buildSnapshot.js";
 import { getExpiryTime } from "./freshness.js";
 
 const CONFIG = { freshSeconds: 180, maxAgeSeconds: 604_800 };
-const MINUTES_PER_DAY = 1440;
 
 function getMaxAgeMin(offsetMin, flightFields = {}, config = CONFIG) {
   const fetchedAt = getRelativeTime(offsetMin);

@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from "@chocks/core/time";
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from "@chocks/core/time";
 
 import { getLocalMinuteOfDay } from "../reference/localTime.js";
 import { getMinTurnMin } from "./minimumTurn.js";
@@ -9,7 +9,6 @@ import { projectArrival, projectDeparture } from "./projectLeg.js";
 const ACHIEVABLE_TURN_RATIO = 0.6;
 const OVERNIGHT_MIN_GROUND_MIN = 4 * 60;
 const OVERNIGHT_REFERENCE_MINUTE = 3 * 60;
-const MINUTES_PER_DAY = 24 * 60;
 
 function getTurnMin(arrival, departure) {
   return arrival === null ? null : Math.round((departure - arrival) / MS_PER_MINUTE);

@@ -1,12 +1,12 @@
 import { formatDuration } from "@chocks/core/duration";
 import { isLate } from "@chocks/core/status";
+import { MINUTES_PER_DAY } from "@chocks/core/time";
 
 import { describeDisruptions } from "./describeDisruptions.js";
 import { describeInbound } from "./describeInbound.js";
 import { formatQuarterHours, formatSentence, formatTiming } from "./sentences.js";
 
 const MAX_SENTENCE_COUNT = 3;
-const MINUTES_PER_DAY = 24 * 60;
 
 function formatLeadTime(minutesToDeparture) {
   const dayCount = minutesToDeparture / MINUTES_PER_DAY;
