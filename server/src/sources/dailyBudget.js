@@ -3,11 +3,14 @@ import { getUnitLimit } from "./priority.js";
 import { createSourceError } from "./sourceError.js";
 
 // One statement checks and increments, so concurrent processes cannot exceed the limit together.
+// Every call locks the same row, so it commits without waiting for the disk. A database crash can
+// lose the last 600 ms of the count.
 const RESERVE_UNITS_SQL = `
   INSERT INTO feed_usage (usage_date, unit_count)
   SELECT $1::date, $2::bigint WHERE $2::bigint <= $3::bigint
   ON CONFLICT (usage_date) DO UPDATE SET unit_count = feed_usage.unit_count + $2
-  WHERE feed_usage.unit_count + $2 <= $3`;
+  WHERE feed_usage.unit_count + $2 <= $3
+  RETURNING set_config('synchronous_commit', 'off', true)`;
 
 const REFUND_UNITS_SQL = "UPDATE feed_usage SET unit_count = unit_count - $2 WHERE usage_date = $1";
 
