@@ -23,13 +23,15 @@ async function attemptDelivery({ legId, alert, watch, push }) {
   } catch (error) {
     // A channel's error message could quote the token, so only the code is kept for the log.
     const errorCode = typeof error.code === "string" ? error.code : error.name;
-    return { alert, watch, outcome: "failed", errorCode };
+    return { alert, watch, outcome: "failed", errorCode, isUnacknowledged: error.isUnacknowledged };
   }
 }
 
-/** The 10-minute window restarts at delivery, so a retried alert is not followed too soon. */
-async function recordDeliveries(client, { deliveries, now }) {
-  if (deliveries.length === 0) return;
+/** Restarts the 10-minute window of each alert that may have reached its device. */
+async function restartAlertWindows(client, { attempts, now }) {
+  const deliveries = attempts.filter(
+    ({ outcome, isUnacknowledged }) => outcome === "delivered" || isUnacknowledged,
+  );
   const updatesByWatchId = new Map();
   for (const { alert, watch } of deliveries) {
     const { alertState: state } = updatesByWatchId.get(watch.id) ?? watch;
@@ -37,8 +39,6 @@ async function recordDeliveries(client, { deliveries, now }) {
     updatesByWatchId.set(watch.id, { id: watch.id, alertState });
   }
   await updateAlertStates(client, [...updatesByWatchId.values()]);
-  const alertIds = deliveries.map(({ alert }) => alert.id);
-  await deletePendingAlerts(client, alertIds);
 }
 
 function logFailures({ legId, failures, logger }) {
@@ -62,7 +62,9 @@ async function deliverBatch(client, { legId, push, clock, logger }) {
     ),
   );
   const selectAttempts = (outcome) => attempts.filter((attempt) => attempt.outcome === outcome);
-  await recordDeliveries(client, { deliveries: selectAttempts("delivered"), now: clock.now() });
+  await restartAlertWindows(client, { attempts, now: clock.now() });
+  const deliveredAlertIds = selectAttempts("delivered").map(({ alert }) => alert.id);
+  await deletePendingAlerts(client, deliveredAlertIds);
   logFailures({ legId, failures: selectAttempts("failed"), logger });
   const attemptedAlertIds = alerts.map(({ id }) => id);
   await incrementAttemptCounts(client, attemptedAlertIds);

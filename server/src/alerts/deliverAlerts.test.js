@@ -19,9 +19,9 @@ describe("deliverAlerts", () => {
     await service.putWatch();
   });
 
-  async function runFailingDelivery() {
+  async function runFailingDelivery(error = new Error("The relay is down.")) {
     const { respond } = service.push;
-    service.push.respond = () => Promise.reject(new Error("The relay is down."));
+    service.push.respond = () => Promise.reject(error);
     await service.runDelivery();
     service.push.respond = respond;
   }
@@ -80,6 +80,15 @@ describe("deliverAlerts", () => {
     await deliverGateAfter(8, "D1");
     assert.deepEqual(await deliverGateAfter(9, "D1"), []);
     assert.deepEqual(await deliverGateAfter(1, "D1"), ["XY 123 now leaves from gate D1 (was C4)."]);
+  });
+
+  it("measures the 10 minutes from an unacknowledged attempt", async () => {
+    await service.refreshWithGate("C4");
+    service.clock.advanceMinutes(8);
+    await runFailingDelivery(Object.assign(new Error("Timed out."), { isUnacknowledged: true }));
+    assert.deepEqual(await deliverGateAfter(3, "D1"), [
+      "XY 123 now leaves from gate C4 (was B12).",
+    ]);
   });
 
   it("replaces an undelivered alert with a newer one of its type", async () => {

@@ -42,3 +42,20 @@ for (const statusCode of [302, 404, 500]) {
     await assert.rejects(sendAlert(context, { statusCode }), { code: `HTTP_${statusCode}` });
   });
 }
+
+it("marks a request whose connection is dropped as unacknowledged", async (context) => {
+  const relay = await startRelayServer((request) => {
+    request.socket.destroy();
+    return 200;
+  });
+  context.after(relay.close);
+  const channel = createRelayPushChannel({ url: relay.url, secret: null });
+  await assert.rejects(channel.send("token-1", ALERT), { isUnacknowledged: true });
+});
+
+it("does not mark a refused connection as unacknowledged", async () => {
+  const relay = await startRelayServer(() => 200);
+  await relay.close();
+  const channel = createRelayPushChannel({ url: relay.url, secret: null });
+  await assert.rejects(channel.send("token-1", ALERT), { isUnacknowledged: false });
+});

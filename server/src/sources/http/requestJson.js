@@ -1,6 +1,8 @@
 import { TaskCancelledError, timeout, TimeoutStrategy } from "cockatiel";
 import { request } from "undici";
 
+import { isConnectionError } from "../../connectionError.js";
+
 /**
  * One failed HTTP request. It holds no URL, header or body text, so it is safe to log. `isRefused`
  * means that the feed did not process the request.
@@ -20,7 +22,6 @@ export class FeedRequestError extends Error {
 }
 
 const REFUSAL_STATUS_CODES = [401, 403, 429, 503];
-const CONNECTION_ERROR_CODES = ["EAI_AGAIN", "ECONNREFUSED", "ENETUNREACH", "ENOTFOUND"];
 const DEFAULT_RETRY_AFTER_MS = 1000;
 const MAX_RETRY_AFTER_MS = 3_600_000;
 
@@ -49,7 +50,7 @@ async function fetchResponse(url, { timeoutMs, signal, headers, dispatcher }) {
     if (error instanceof TaskCancelledError) {
       throw new FeedRequestError(`No response within ${timeoutMs} ms`, { isTimeout: true });
     }
-    const isRefused = CONNECTION_ERROR_CODES.includes(error.code);
+    const isRefused = isConnectionError(error);
     throw new FeedRequestError(`Transport error ${error.code ?? error.name}`, { isRefused });
   }
 }
