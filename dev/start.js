@@ -47,7 +47,8 @@ function formatExample({ label, flight }) {
 
 async function startDevelopment() {
   const options = parseOptions();
-  const { PORT: apiPort = "4000", APP_PORT: appPort = "8081" } = process.env;
+  const apiPort = process.env.PORT || "4000";
+  const appPort = process.env.APP_PORT || "8081";
   const appUrl = `http://${options.host ?? "localhost"}:${appPort}`;
   const clock = { now: () => Date.now() };
   const { sources, airline, examples, description } = await loadStandIns(options, clock);
