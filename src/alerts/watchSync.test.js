@@ -29,7 +29,7 @@ async function reconnectDevice() {
   await advanceTime();
 }
 
-async function leaveAndReturn() {
+async function cycleAppState() {
   await setAppState("background");
   await setAppState("active");
   await advanceTime();
@@ -43,7 +43,7 @@ beforeEach(() => {
 
 test("a saved flight is watched once", async () => {
   const { deviceKey } = await startApp();
-  await leaveAndReturn();
+  await cycleAppState();
   await advanceTime(10 * MS_PER_MINUTE);
   expect(api.putWatch.mock.calls).toEqual([[{ legId, deviceKey, pushToken: "token-1" }]]);
 });
@@ -57,7 +57,7 @@ test("a restart registers the watch again", async () => {
 test("a changed token is sent on return to the foreground", async () => {
   await startApp();
   push.token = "token-2";
-  await leaveAndReturn();
+  await cycleAppState();
   expect(api.putWatch.mock.lastCall[0].pushToken).toBe("token-2");
 });
 
@@ -72,7 +72,7 @@ test("a flight is watched only once permission is granted", async () => {
   await startApp();
   expect(api.putWatch).not.toHaveBeenCalled();
   push.permission = "granted";
-  await leaveAndReturn();
+  await cycleAppState();
   expect(api.putWatch).toHaveBeenCalledTimes(1);
 });
 
