@@ -4,7 +4,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 const PLATFORMS = ["ios", "android", "web"];
-const RELEASE_MODULE_PATTERN = /^\/(index\.js|App\.js|src\/|core\/|assets\/)/;
+const RELEASE_MODULE_PATTERN = /^\/(index\.js|App\.js|app\.json|src\/|core\/|assets\/)/;
 
 function listProjectModules(exportDirectory, platform) {
   const bundleDirectory = path.join(exportDirectory, "_expo/static/js", platform);
