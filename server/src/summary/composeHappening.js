@@ -7,6 +7,8 @@ import { describeInbound } from "./describeInbound.js";
 import { formatQuarterHours, formatSentence, formatTiming } from "./sentences.js";
 
 const MAX_SENTENCE_COUNT = 3;
+// The forecast's explanation states a delay this small, so the summary must not call it "on time".
+const MIN_STATED_DEPARTURE_DELAY_MIN = 5;
 
 function formatLeadTime(minutesToDeparture) {
   const dayCount = minutesToDeparture / MINUTES_PER_DAY;
@@ -89,7 +91,10 @@ function describeOverdueDeparture(situation) {
 }
 
 function formatTimingSuffix(delayMin) {
-  return delayMin === null ? "" : ` ${formatTiming(delayMin)}`;
+  if (delayMin === null) return "";
+  return delayMin >= MIN_STATED_DEPARTURE_DELAY_MIN
+    ? ` ${formatDuration(delayMin)} late`
+    : ` ${formatTiming(delayMin)}`;
 }
 
 function describeDepartedFlight(situation) {

@@ -115,3 +115,9 @@ test("no combination of records advises reaching the airport later", () => {
     assert.equal(findLaterArrivalAdvice(joinFields(summary), summary.todo), null),
   );
 });
+
+test("a departure delay under 15 minutes is stated once the flight has left", () => {
+  const { report, now } = SAMPLES.taxiing;
+  const snapshot = { ...report.snapshot, depDelayMin: 11 };
+  assert.match(composeSummary({ ...report, snapshot }, now).happening, /Chicago 11 minutes late/);
+});
