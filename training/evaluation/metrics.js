@@ -66,7 +66,9 @@ export function measureCoverage(forecasts, percentile) {
   );
 }
 
-/** Returns the share of arrivals inside the app's window, P10 to P90 inclusive, and its mean width. */
+/**
+ * Returns the share of arrivals inside the app's window, P10 to P90 inclusive, and its mean width.
+ */
 export function measureWindow(forecasts) {
   const getStart = ({ delayCurve }) => getDelayAtPercentile(delayCurve, 10);
   const getEnd = ({ delayCurve }) => getDelayAtPercentile(delayCurve, 90);

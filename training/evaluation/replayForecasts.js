@@ -3,6 +3,7 @@ import { predictDelay } from "@chocks/server/forecast/predictDelay";
 
 import { getArrivalDelayMin, selectUsableFlights } from "../history/outcomes.js";
 import { InputError } from "../inputError.js";
+import { sampleEvenly } from "./sampleEvenly.js";
 import { GATE_HORIZONS, UNDER_WAY_HORIZONS } from "./horizons.js";
 
 const MAX_UNDER_WAY_FLIGHT_COUNT = 10_000;
@@ -37,12 +38,6 @@ export function replayForecasts({ flights, horizons, getFacts, model }) {
     }
   }
   return forecasts;
-}
-
-/** Returns at most `maxCount` of `items`, evenly spaced. */
-export function sampleEvenly(items, maxCount) {
-  const step = Math.ceil(items.length / maxCount);
-  return items.filter((_, index) => index % step === 0);
 }
 
 /** Forecasts every flight at the gate horizons, and a sample of them under way. */

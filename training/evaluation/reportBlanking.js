@@ -1,6 +1,7 @@
 import { BLANKERS_BY_INPUT } from "../replay/blankInputs.js";
+import { sampleEvenly } from "./sampleEvenly.js";
 import { findHorizon } from "./horizons.js";
-import { replayForecasts, sampleEvenly } from "./replayForecasts.js";
+import { replayForecasts } from "./replayForecasts.js";
 import { summarizeForecasts } from "./reportAccuracy.js";
 
 export const BLANKING_HORIZON_MIN = 120;

@@ -7,10 +7,10 @@ import { buildOperations } from "@chocks/server/operations/buildOperations";
 import { bisector, group } from "d3-array";
 import { randomLcg, randomUniform } from "d3-random";
 
+import { sampleEvenly } from "./sampleEvenly.js";
 import { formatPercent } from "./formatTable.js";
 import { findHorizon, HALFWAY_HORIZON } from "./horizons.js";
 import { measureCalibrationError, measureMeans, measureSkill } from "./metrics.js";
-import { sampleEvenly } from "./replayForecasts.js";
 
 const MAX_PAIR_COUNT = 5000;
 // Longer layovers are nearly always made, and would flatter the calibration.

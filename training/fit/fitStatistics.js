@@ -25,7 +25,8 @@ function getOverrunMin(flight) {
   return clamp(getArrivalDelayMin(flight) - getDepartureDelayMin(flight), -60, 25);
 }
 
-// Each returns a flight's value for one statistic, or null. The limits reduce the effect of outliers.
+// Each returns a flight's value for one statistic, or null. The limits reduce the effect of
+// outliers.
 const VALUE_GETTERS = {
   blockMin: (flight) =>
     getElapsedMin(flight.schedDep, flight.schedArr) +
@@ -34,6 +35,8 @@ const VALUE_GETTERS = {
   blockOverrunMin: (flight) => getOverrunMin(flight) - TYPICAL_OVERRUN_MIN,
   taxiOutMin: ({ actDep, actTakeoff }) =>
     actTakeoff === null ? null : Math.min(getElapsedMin(actDep, actTakeoff), 50),
+  taxiInMin: ({ actLanding, actArr }) =>
+    actLanding === null ? null : Math.min(getElapsedMin(actLanding, actArr), 30),
   turnExcessMin: (_flight, { turn }) =>
     turn?.slackMin <= HURRIED_TURN_MAX_SLACK_MIN ? clamp(turn.excessMin, -30, 40) : null,
   gateDelayMin: (flight, { turn }) =>

@@ -1,7 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { createTreeEnsemble, scoreRow } from "@chocks/server/forecast/distribution/treeEnsemble";
+import {
+  createTreeEnsemble,
+  scoreSimilarRows,
+} from "@chocks/server/forecast/distribution/treeEnsemble";
 
 import { flattenTrees } from "./flattenTrees.js";
 
@@ -18,7 +21,7 @@ function scoreSplit(splitOverrides, featureValue) {
     right_child: { leaf_value: RIGHT_VALUE },
     ...splitOverrides,
   };
-  return scoreRow(createTreeEnsemble(flattenTrees([root])), [featureValue]);
+  return scoreSimilarRows(createTreeEnsemble(flattenTrees([root])), [[featureValue]])[0];
 }
 
 test("a value equal to the split goes left", () => {

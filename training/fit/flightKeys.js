@@ -10,7 +10,9 @@ const keysByProfileId = new LRUCache({
   memoMethod: (_profileId, _staleValue, { context }) => getFlightKeys(context),
 });
 
-/** Flights with the same service profile share one keys object, which saves gigabytes in fitting. */
+/**
+ * Flights with the same service profile share one keys object, which saves gigabytes in fitting.
+ */
 export function getCachedFlightKeys(flight) {
   const profile = getServiceProfile(flight);
   return keysByProfileId.memo(getProfileId(profile), { context: profile });

@@ -1,6 +1,6 @@
 // The BTS "Reporting Carrier On-Time Performance" table.
 import { isServiceDate } from "@chocks/core/serviceDate";
-import { MS_PER_MINUTE } from "@chocks/core/time";
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from "@chocks/core/time";
 import { createFlight } from "@chocks/server/flights/flightRecord";
 import { findAirport } from "@chocks/server/reference/airports";
 import { convertLocalToEpochMs } from "@chocks/server/reference/localTime";
@@ -8,7 +8,6 @@ import { LRUCache } from "lru-cache";
 
 import { parseNumber, requireNumber, requireText, RowError } from "./fields.js";
 
-const MINUTES_PER_DAY = 24 * 60;
 // Without a delay column, a clock time more than this far ahead of schedule is on the next day.
 const MAX_EARLY_DEPARTURE_MIN = 120;
 const MAX_TIME_RECOVERED_MIN = 180;

@@ -10,7 +10,9 @@ export function getArrivalDelayMin({ schedArr, actArr }) {
   return getElapsedMin(schedArr, actArr);
 }
 
-/** Calls `visit(flight, inbound)` for each operated flight whose previous leg ended at its origin. */
+/**
+ * Calls `visit(flight, inbound)` for each operated flight whose previous leg ended at its origin.
+ */
 export function forEachTurn(sortedFlights, visit) {
   const lastLegByRegistration = new Map();
   for (const flight of sortedFlights) {

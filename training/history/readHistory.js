@@ -36,9 +36,9 @@ async function readTables(paths, format, onProgress) {
 }
 
 /**
- * Returns `{ flights, oneAirportArrivals, observations, aircraft }`. `flights` holds the final state
- * of each Flight, by scheduled departure. `oneAirportArrivals` is the Set of those whose origin is
- * not covered, so that their inbound and their origin's congestion cannot be replayed.
+ * Returns `{ flights, oneAirportArrivals, observations, aircraft }`. `flights` holds the final
+ * state of each Flight, by scheduled departure. `oneAirportArrivals` is the Set of those whose
+ * origin is not covered, so that their inbound and their origin's congestion cannot be replayed.
  */
 export async function readHistory({ flightFiles, weatherFiles = [], aircraftFile, onProgress }) {
   const aircraft = aircraftFile ? await readTable(aircraftFile, aircraftFormat, onProgress) : [];

@@ -26,6 +26,8 @@ async function openCsvStreams(path) {
 function parseCsv(stream, onCells) {
   return new Promise((resolve, reject) => {
     Papa.parse(compose(stream, new TextDecoderStream()).setEncoding("utf8"), {
+      // Cells are trimmed, so this also reads CRLF and a mixture of the two.
+      newline: "\n",
       comments: "#",
       skipEmptyLines: "greedy",
       chunk: ({ data }) => data.forEach(onCells),

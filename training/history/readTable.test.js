@@ -28,6 +28,7 @@ const EQUIVALENT_FILES = {
   "a gzip file": [gzipSync(CSV_TEXT), "table.csv.gz"],
   "the CSV entry of a zip archive": [archive, "table.zip"],
   "a byte order mark, quotes and CRLF": ['\uFEFF"code","count"\r\n"ORD",1\r\n"DEN",2\r\n'],
+  "mixed line endings": ["code,count\r\nORD,1\nDEN,2\r\n"],
   "extra and reordered columns": ["Count,other,CODE,\n1,x,ORD,\n2,y,DEN,\n"],
   semicolons: ["code;count\nORD;1\nDEN;2\n"],
   "comment lines and empty rows": ["#DEBUG: Format\ncode,count\nORD,1\n,\n\nDEN,2\n"],

@@ -5,9 +5,11 @@ const UNKNOWN_CARRIER_CODE = "??";
 const UNKNOWN_AIRPORT = { iata: "???", countryCode: null };
 const NO_WEATHER = { weather: null, observation: null };
 
-function mapLegs(facts, transformLeg) {
-  const previousLegs = facts.previousLegs.map(transformLeg);
-  return { ...facts, flight: transformLeg(facts.flight), rotation: null, previousLegs };
+/** Applies `transformLeg` to the flight and to the legs that lead to it. */
+export function mapLegs(facts, transformLeg) {
+  const flight = transformLeg(facts.flight);
+  const rotation = facts.rotation?.map((leg) => (leg === facts.flight ? flight : leg)) ?? null;
+  return { ...facts, flight, rotation, previousLegs: facts.previousLegs.map(transformLeg) };
 }
 
 function blankAirportFields(facts, end, fields) {

@@ -17,7 +17,9 @@ function viewFlights(flights, now) {
   return flights.map((flight) => viewFlight(flight, now));
 }
 
-/** Returns the queries of the live sources over `history`. Each reveals nothing later than `now`. */
+/**
+ * Returns the queries of the live sources over `history`. Each reveals nothing later than `now`.
+ */
 export function indexHistory({ flights, observations, aircraft }) {
   const flightsByDate = group(flights, (flight) => flight.serviceDate);
   // BTS records the aircraft that flew in the end, so cancelled legs are in no rotation.

@@ -2,8 +2,8 @@ import { isLate, LATE_THRESHOLD_MIN } from "@chocks/core/status";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "@chocks/core/time";
 
 import { hasArrived, hasLeftGate } from "../flights/flightProgress.js";
-import { hasFreshLiveReport } from "../flights/flightRecord.js";
-import { getCompassDirection, getElapsedMin, getOperatorCode } from "./flightTraits.js";
+import { getOperatorCode, hasFreshLiveReport } from "../flights/flightRecord.js";
+import { getCompassDirection, getElapsedMin } from "./flightTraits.js";
 
 const MEASUREMENT_INTERVAL_MS = 15 * MS_PER_MINUTE;
 // The flight feed returns at most 12 hours in one call.

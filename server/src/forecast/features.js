@@ -9,6 +9,8 @@ const UNCONSTRAINED = 0;
 
 const MAX_LEAD_MIN = 300;
 const MAX_TURN_MIN = 300;
+// The median further wait of an overdue flight whose aircraft is ready.
+const OVERDUE_WAIT_MIN = 18;
 
 function getReadyDelayMin({ rotation }) {
   return rotation && rotation.usualTurnMin - Math.min(rotation.predictedTurnMin, MAX_TURN_MIN);
@@ -23,7 +25,8 @@ function getRotationDelayMin(inputs) {
 /** Returns the arrival delay if everything still to come takes its usual time. */
 export function getProjectedDelayMin(inputs) {
   const rotationDelayMin = getRotationDelayMin(inputs) ?? -Infinity;
-  return Math.round(Math.max(inputs.progress.projectedDelayMin, rotationDelayMin));
+  const waitMin = inputs.progress.stage === "overdue" ? OVERDUE_WAIT_MIN : 0;
+  return Math.round(Math.max(inputs.progress.projectedDelayMin + waitMin, rotationDelayMin));
 }
 
 function defineGroup(prefix, getGroup, constraintsByField) {
@@ -42,9 +45,12 @@ const WEATHER_CONSTRAINTS = {
   precipLevel: RAISES,
   icingLevel: RAISES,
   thunderstormLevel: RAISES,
+  temperatureC: LOWERS,
+  dewPointC: RAISES,
 };
 
 const BOARD_CONSTRAINTS = {
+  flightCount: UNCONSTRAINED,
   departureDelayMin: RAISES,
   upstreamDelayMin: RAISES,
   arrivalDelayMin: RAISES,
@@ -70,8 +76,10 @@ const DEFINITIONS = [
     ({ progress: { leadMin } }) => leadMin && Math.min(leadMin, MAX_LEAD_MIN),
   ],
   ["readyDelayMin", RAISES, getReadyDelayMin],
+  ["missingInbound.cause", UNCONSTRAINED, ({ missingInbound }) => missingInbound?.cause ?? 0],
+  ["missingInbound.plannedTurnMin", LOWERS, ({ missingInbound }) => missingInbound?.plannedTurnMin],
   ...defineGroup("progress", (inputs) => inputs.progress, {
-    stage: UNCONSTRAINED,
+    taxiElapsedMin: UNCONSTRAINED,
     overrunMin: UNCONSTRAINED,
   }),
   ...defineGroup("schedule", (inputs) => inputs.schedule, {
@@ -84,9 +92,12 @@ const DEFINITIONS = [
     excessLateShare: RAISES,
     gateDelayMin: RAISES,
     routeOverrunMin: RAISES,
+    taxiInMin: UNCONSTRAINED,
   }),
   ...defineGroup("rotation", (inputs) => inputs.rotation, {
     legCount: UNCONSTRAINED,
+    inboundLeadMin: UNCONSTRAINED,
+    previousPlannedTurnMin: UNCONSTRAINED,
     plannedTurnMin: UNCONSTRAINED,
     predictedTurnMin: LOWERS,
     usualTurnMin: UNCONSTRAINED,
@@ -103,14 +114,15 @@ const DEFINITIONS = [
     directionOverrunMin: RAISES,
     taxiOutExcessMin: RAISES,
   }),
-  ...defineGroup("origin", (inputs) => inputs.congestion?.origin, BOARD_CONSTRAINTS),
-  ...defineGroup("destination", (inputs) => inputs.congestion?.destination, BOARD_CONSTRAINTS),
+  ...defineGroup("congestion.origin", (inputs) => inputs.congestion?.origin, BOARD_CONSTRAINTS),
+  ...defineGroup(
+    "congestion.destination",
+    (inputs) => inputs.congestion?.destination,
+    BOARD_CONSTRAINTS,
+  ),
   ...defineGroup("originWeather", (inputs) => inputs.originWeather, WEATHER_CONSTRAINTS),
   ...defineGroup("destinationWeather", (inputs) => inputs.destinationWeather, WEATHER_CONSTRAINTS),
-  ...defineGroup("aircraft", (inputs) => inputs.aircraft, {
-    sizeLevel: UNCONSTRAINED,
-    ageYears: RAISES,
-  }),
+  ["aircraft.sizeLevel", UNCONSTRAINED, ({ aircraft }) => aircraft?.sizeLevel],
 ];
 
 export const FEATURES = DEFINITIONS.map(([name, constraint, getValue]) => ({
@@ -120,14 +132,15 @@ export const FEATURES = DEFINITIONS.map(([name, constraint, getValue]) => ({
 }));
 export const MARGIN_FEATURE_COUNT = MARGIN_DEFINITIONS.length;
 
-/** Returns one value per feature, NaN if unknown. A margin's entry is its whole-minute reference. */
+/**
+ * Returns one value per feature, NaN if unknown. A margin's entry is its whole-minute reference.
+ */
 export function encodeFeatures(inputs) {
-  const values = new Float32Array(FEATURES.length);
-  FEATURES.forEach(({ getValue }, index) => {
+  return FEATURES.map(({ getValue }, index) => {
     const value = getValue(inputs) ?? NaN;
-    values[index] = index < MARGIN_FEATURE_COUNT ? Math.round(value) : value;
+    // LightGBM is trained on single-precision values.
+    return index < MARGIN_FEATURE_COUNT ? Math.round(value) : Math.fround(value);
   });
-  return values;
 }
 
 /** Returns the row that the trees see for `thresholdMin`. */

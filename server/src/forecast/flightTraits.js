@@ -5,11 +5,6 @@ export function getElapsedMin(startMs, endMs) {
   return (endMs - startMs) / MS_PER_MINUTE;
 }
 
-/** History is recorded by operating airline. The ticket's airline is the fallback. */
-export function getOperatorCode(flight) {
-  return flight.operatorCode ?? flight.carrierCode;
-}
-
 export function getServiceYear(flight) {
   return Number(flight.serviceDate.slice(0, 4));
 }

@@ -16,13 +16,15 @@ export const MODEL_FILE_NAME = "model.json.gz";
 export const TRACK_RECORD_FILE_NAME = "track-record.json";
 
 /** Builds a model from the contents of a model file. */
-export function createModel({ version, featureNames, trees, tables, historyBaseline }) {
+export function createModel({ version, featureNames, treesByStage, tables, historyBaseline }) {
   const expectedNames = FEATURES.map(({ name }) => name);
   if (!isDeepStrictEqual(featureNames, expectedNames)) {
     throw new Error(`model ${version} was trained on other features; run npm run model:train`);
   }
-  const ensemble = createTreeEnsemble(trees);
-  return { version, ensemble, statistics: createStatistics(tables), historyBaseline };
+  const ensembles = Object.fromEntries(
+    Object.entries(treesByStage).map(([stage, trees]) => [stage, createTreeEnsemble(trees)]),
+  );
+  return { version, ensembles, statistics: createStatistics(tables), historyBaseline };
 }
 
 async function readTrackRecord(path) {

@@ -1,7 +1,6 @@
 import { alignDelayCurve, predictLearnedDistribution } from "./distribution/learnedDistribution.js";
 import {
   applyAdvisoryRules,
-  applyDiversionRule,
   applyElapsedTimeRule,
   applyPostedRules,
 } from "./distribution/rules.js";
@@ -27,12 +26,11 @@ function selectWorst(left, right) {
  */
 export function predictDelay(facts, model) {
   const inputs = readInputs(facts, model.statistics);
-  const learned = predictLearnedDistribution(inputs, model.ensemble);
+  const learned = predictLearnedDistribution(inputs, model.ensembles);
   const overrunMin = inputs.progress.overrunMin ?? TYPICAL_OVERRUN_MIN;
   const rules = {
     progress: [...applyPostedRules(facts, overrunMin), ...applyElapsedTimeRule(facts)],
     advisory: applyAdvisoryRules(facts, overrunMin),
-    inbound: applyDiversionRule(facts, overrunMin),
   };
   const { lateLogit, delayCurve } = Object.values(rules).flat().reduce(selectWorst, learned);
   const onTimePercent = Math.round(100 * convertToProbability(-lateLogit));

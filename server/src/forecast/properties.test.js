@@ -5,7 +5,7 @@ import { isLate } from "@chocks/core/status";
 import fc from "fast-check";
 
 import { getRelativeTime } from "../testing/buildFacts.js";
-import { scoreRow, scoreThresholdRange } from "./distribution/treeEnsemble.js";
+import { scoreSimilarRows, scoreThresholdRange } from "./distribution/treeEnsemble.js";
 import { applyThreshold, encodeFeatures } from "./features.js";
 import { loadModel } from "./loadModel.js";
 import { predictDelay } from "./predictDelay.js";
@@ -122,8 +122,20 @@ test("five minutes with nothing new never move the odds enough for an alert", ()
 test("scoring a range of thresholds equals scoring each one", () => {
   checkProperty(scenarioArbitrary, fc.nat(300), (scenario, index) => {
     const values = encodeFeatures(predictScenario(scenario).inputs);
-    const rangeScores = scoreThresholdRange(model.ensemble, values, -60, 240);
-    const rowScore = scoreRow(model.ensemble, applyThreshold(values, index - 60));
+    const rangeScores = scoreThresholdRange(model.ensembles.notDue, values, -60, 240);
+    const [rowScore] = scoreSimilarRows(model.ensembles.notDue, [
+      applyThreshold(values, index - 60),
+    ]);
     assert.ok(Math.abs(rangeScores[index] - rowScore) < 1e-9);
+  });
+});
+
+test("scoring similar rows together equals scoring each one", () => {
+  const buildRow = (scenario) =>
+    applyThreshold(encodeFeatures(predictScenario(scenario).inputs), 15);
+  checkProperty(scenarioArbitrary, conditionsArbitrary, (scenario, originConditions) => {
+    const rows = [buildRow(scenario), buildRow({ ...scenario, originConditions })];
+    const separateScores = rows.flatMap((row) => scoreSimilarRows(model.ensembles.notDue, [row]));
+    assert.deepEqual(scoreSimilarRows(model.ensembles.notDue, rows), separateScores);
   });
 });

@@ -26,7 +26,7 @@ function getArrivalHoldMin(advisory, leg, now) {
 }
 
 /** Returns how late `inbound` can arrive without delaying the flight. */
-export function getInboundSlackMin(inbound, facts) {
+function getInboundSlackMin(inbound, facts) {
   if (inbound.schedArr === null) return 0;
   return Math.max(getElapsedMin(inbound.schedArr, facts.flight.schedDep) - getMinTurnMin(facts), 0);
 }

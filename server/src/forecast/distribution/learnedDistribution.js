@@ -1,11 +1,11 @@
-// A distribution is `{ lateLogit, delayCurve }`: the log-odds of a late arrival, and the arrival delay
-// in whole minutes at the 5th, 10th, ... 95th percentile.
+// A distribution is `{ lateLogit, delayCurve }`: the log-odds of a late arrival, and the arrival
+// delay in whole minutes at the 5th, 10th, ... 95th percentile.
 import { LATE_THRESHOLD_MIN } from "@chocks/core/status";
 
 import { applyThreshold, encodeFeatures } from "../features.js";
 import { convertToLogit } from "../math.js";
 import { getBaseline, getBaselineLogit } from "./baseline.js";
-import { scoreRow, scoreThresholdRange } from "./treeEnsemble.js";
+import { scoreSimilarRows, scoreThresholdRange } from "./treeEnsemble.js";
 
 const EARLIEST_THRESHOLD_MIN = -120;
 const MAX_UNPROJECTED_DELAY_MIN = 720;
@@ -17,7 +17,8 @@ export const PERCENTILE_LOGITS = PERCENTILES.map((percent) => convertToLogit(1 -
 
 /**
  * Finds the whole-minute boundary nearest to each percentile, and returns the minute on its median
- * side. An interval that includes both of its ends, such as P10 to P90, then has its nominal coverage.
+ * side. An interval that includes both of its ends, such as P10 to P90, then has its nominal
+ * coverage.
  */
 function findPercentiles(getLogit, firstMin, lastMin) {
   let boundaryMin = firstMin;
@@ -41,10 +42,12 @@ export function alignDelayCurve(delayCurve, onTimeProb) {
   );
 }
 
-export function scoreDistribution(ensemble, values, baseline) {
+export function predictLearnedDistribution(inputs, ensembles) {
+  const baseline = getBaseline(inputs);
   const firstMin = EARLIEST_THRESHOLD_MIN;
   const lastMin = Math.max(baseline.medianMin, 0) + MAX_UNPROJECTED_DELAY_MIN;
-  const scores = scoreThresholdRange(ensemble, values, firstMin, lastMin);
+  const ensemble = ensembles[inputs.progress.stage];
+  const scores = scoreThresholdRange(ensemble, encodeFeatures(inputs), firstMin, lastMin);
   const getLogit = (thresholdMin) =>
     getBaselineLogit(baseline, thresholdMin) + scores[thresholdMin - firstMin];
   return {
@@ -53,12 +56,15 @@ export function scoreDistribution(ensemble, values, baseline) {
   };
 }
 
-export function predictLearnedDistribution(inputs, ensemble) {
-  return scoreDistribution(ensemble, encodeFeatures(inputs), getBaseline(inputs));
-}
-
-/** Returns the `lateLogit` of `predictLearnedDistribution` at a fraction of its cost. */
-export function predictLateLogit(inputs, ensemble) {
-  const row = applyThreshold(encodeFeatures(inputs), LATE_THRESHOLD_MIN);
-  return getBaselineLogit(getBaseline(inputs), LATE_THRESHOLD_MIN) + scoreRow(ensemble, row);
+/**
+ * Returns only the `lateLogit` for each of `inputVariants`, which are similar and share a stage.
+ */
+export function predictLateLogits(inputVariants, ensembles) {
+  const rows = inputVariants.map((inputs) =>
+    applyThreshold(encodeFeatures(inputs), LATE_THRESHOLD_MIN),
+  );
+  const scores = scoreSimilarRows(ensembles[inputVariants[0].progress.stage], rows);
+  return inputVariants.map(
+    (inputs, index) => getBaselineLogit(getBaseline(inputs), LATE_THRESHOLD_MIN) + scores[index],
+  );
 }

@@ -1,13 +1,12 @@
-// History has no posted estimates or advisories, so these rules are assumed, not measured. Each gives
-// a distribution of its own. The forecast takes the worst at each percentile and never a sum, so a
-// delay that shows in several inputs counts once.
+// History has no posted estimates or advisories, so these rules are assumed, not measured. Each
+// gives a distribution of its own. The forecast takes the worst at each percentile and never a sum,
+// so a delay that shows in several inputs counts once.
 import { LATE_THRESHOLD_MIN } from "@chocks/core/status";
 
 import { hasLeftGate } from "../../flights/flightProgress.js";
 import { hasFreshLiveReport } from "../../flights/flightRecord.js";
-import { findDivertedInbound } from "../../flights/rotation.js";
 import { getElapsedMin } from "../flightTraits.js";
-import { getInboundSlackMin, listAdvisoryHolds } from "./advisoryHolds.js";
+import { listAdvisoryHolds } from "./advisoryHolds.js";
 import { PERCENTILE_LOGITS } from "./learnedDistribution.js";
 import { getCurveLogit, getCurveThresholdMin } from "./skewedCurve.js";
 
@@ -19,7 +18,6 @@ const HOLD_SPREAD = { ratio: 0.2, maxMin: 20 };
 // A posted delay more often grows than shrinks.
 const POSTED_GROWTH = { ratio: 0.1, maxMin: 10 };
 const UNTIMED_POSTED_DELAY_MIN = 25;
-const DIVERSION_DELAY_MIN = 120;
 const CERTAIN_LOGIT = 10;
 
 function scaleDelay(delayMin, { ratio, maxMin }) {
@@ -32,10 +30,6 @@ function createDistribution(medianMin, extraScaleMin) {
     lateLogit: getCurveLogit(curve, LATE_THRESHOLD_MIN),
     delayCurve: PERCENTILE_LOGITS.map((logit) => Math.ceil(getCurveThresholdMin(curve, logit)) - 1),
   };
-}
-
-function createHoldDistribution(holdMin, overrunMin) {
-  return createDistribution(holdMin + overrunMin, scaleDelay(holdMin, HOLD_SPREAD));
 }
 
 function getPostedDepartureDelayMin({ schedDep, estDep, phase }) {
@@ -62,14 +56,9 @@ export function applyPostedRules({ flight }, overrunMin) {
 export function applyAdvisoryRules(facts, overrunMin) {
   return listAdvisoryHolds(facts)
     .filter(({ holdMin }) => holdMin > 0)
-    .map(({ holdMin }) => createHoldDistribution(holdMin, overrunMin));
-}
-
-export function applyDiversionRule(facts, overrunMin) {
-  const inbound = hasLeftGate(facts.flight) ? null : findDivertedInbound(facts);
-  if (inbound === null) return [];
-  const holdMin = DIVERSION_DELAY_MIN - getInboundSlackMin(inbound, facts);
-  return holdMin > 0 ? [createHoldDistribution(holdMin, overrunMin)] : [];
+    .map(({ holdMin }) =>
+      createDistribution(holdMin + overrunMin, scaleDelay(holdMin, HOLD_SPREAD)),
+    );
 }
 
 /** A flight cannot arrive before a fresh report that shows it still under way. */

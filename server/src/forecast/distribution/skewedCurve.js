@@ -1,5 +1,5 @@
-// A right-skewed delay distribution, `{ medianMin, scaleMin, tailIndex }`: logistic below its median
-// and a power law above it. A smaller `tailIndex` gives a heavier tail.
+// A right-skewed delay distribution, `{ medianMin, scaleMin, tailIndex }`: logistic below its
+// median and a power law above it. A smaller `tailIndex` gives a heavier tail.
 
 /** Returns the log-odds that the delay is at least `thresholdMin`. */
 export function getCurveLogit({ medianMin, scaleMin, tailIndex }, thresholdMin) {

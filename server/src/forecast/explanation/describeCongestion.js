@@ -4,11 +4,9 @@ import { createDescription, createUnknownDescription, getCityName } from "./word
 const MIN_FLIGHT_COUNT = 8;
 const NOTABLE_LATE_SHARE = 0.25;
 const NOTABLE_CANCELLED_SHARE = 0.1;
-const ADVERB_BY_EFFECT = {
-  helps: "smoothly",
-  neutral: "normally",
-  hurts: "a little slowly for flights like yours",
-};
+const NOTABLE_OPERATOR_DELAY_MIN = 9;
+const NOTABLE_EXCESS_MIN = 2;
+const ADVERB_BY_EFFECT = { helps: "smoothly", neutral: "normally", hurts: "with scattered delays" };
 
 function summarizeAirport(airport, { departures, arrivals }) {
   const { recentDepartureDelay, departureDelay } = departures;
@@ -44,7 +42,22 @@ function writeDisruption(airports) {
   return `${share} recent flights at ${mostCancelled.city} have been cancelled.`;
 }
 
-export function describeCongestion({ facts, effect }) {
+/**
+ * Names a cause of congestion other than an airport's own late or cancelled share, or returns null.
+ */
+function writeSlowdown({ origin, destination }, congestionInputs) {
+  const { operatorDelayMin, taxiOutExcessMin, directionOverrunMin } = congestionInputs;
+  if (operatorDelayMin >= NOTABLE_OPERATOR_DELAY_MIN) {
+    return `Your airline has been running late today around ${getCityName(origin)} or ${getCityName(destination)}.`;
+  }
+  if (taxiOutExcessMin >= Math.max(NOTABLE_EXCESS_MIN, directionOverrunMin)) {
+    return `The queue for take-off at ${getCityName(origin)} is longer than usual.`;
+  }
+  if (directionOverrunMin < NOTABLE_EXCESS_MIN) return null;
+  return `Flights heading toward ${getCityName(destination)} are taking longer than usual today.`;
+}
+
+export function describeCongestion({ facts, inputs, effect }) {
   if (hasLanded(facts.flight)) return createDescription("Your flight has already landed.");
   const airports = ["origin", "destination"]
     .filter((end) => facts[end].congestion !== null)
@@ -56,6 +69,9 @@ export function describeCongestion({ facts, effect }) {
   if (disruption !== null && (effect !== "helps" || calmAirports.length === 0)) {
     return createDescription(disruption);
   }
+  const slowdown = effect === "hurts" ? writeSlowdown(facts.flight, inputs.congestion) : null;
+  if (slowdown !== null) return createDescription(slowdown);
+
   const cities = calmAirports.map(({ city }) => city).join(" and ");
   const verb = calmAirports.length === 1 ? "is" : "are";
   return createDescription(`${cities} ${verb} running ${ADVERB_BY_EFFECT[effect]}.`);

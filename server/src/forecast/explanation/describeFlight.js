@@ -4,7 +4,6 @@ import { getMinutesBetween } from "@chocks/core/time";
 
 import { findFlightAircraftType } from "../../aircraft/aircraftTypes.js";
 import { hasLanded, hasLeftGate } from "../../flights/flightProgress.js";
-import { formatSentence } from "../../summary/sentences.js";
 import {
   createDescription,
   createUnknownDescription,
@@ -24,6 +23,14 @@ const PREDICATE_BY_EFFECT = {
   neutral: "carries the usual risk",
   hurts: "adds some risk",
 };
+const SIZE_NAMES = {
+  turboprop: "a propeller aircraft",
+  regional_jet: "a regional jet",
+  narrow_body: "a single-aisle jet",
+  large_narrow_body: "a large single-aisle jet",
+  wide_body: "a twin-aisle jet",
+  large_wide_body: "a very large jet",
+};
 const monthFormat = new Intl.DateTimeFormat("en", { month: "long", timeZone: "UTC" });
 
 export function describeTimeOfDay({ facts, inputs, effect }) {
@@ -36,12 +43,11 @@ export function describeTimeOfDay({ facts, inputs, effect }) {
 
 export function describeAircraftFactor({ facts, inputs, effect }) {
   if (inputs.aircraft === null) return createUnknownDescription("The type isn't known yet.");
-  const { typeName } = findFlightAircraftType(facts);
-  const { ageYears } = inputs.aircraft;
-  const age = ageYears > 1 ? `, ${ageYears} years old` : "";
+  const { typeName, sizeClass } = findFlightAircraftType(facts);
+  const sizeName = SIZE_NAMES[sizeClass];
   return createDescription(
-    `${typeName}${age}.`,
-    `The record of the ${typeName} ${PREDICATE_BY_EFFECT[effect]}.`,
+    `${typeName}, ${sizeName}.`,
+    `Flying this route on ${sizeName} ${PREDICATE_BY_EFFECT[effect]}.`,
   );
 }
 

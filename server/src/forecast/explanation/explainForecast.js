@@ -15,10 +15,7 @@ const MIN_NOTABLE_CONTRIBUTION = 0.12;
 const MIN_TOTAL_CONTRIBUTION = 1;
 const USUAL_ON_TIME_PERCENT = 80;
 const GENERAL_KEYS = ["time_of_day", "aircraft"];
-const HEADLINE_WITHOUT_REASON = {
-  helps: "Nothing points to a delay so far.",
-  hurts: "No single cause of delay stands out.",
-};
+const FAIR_ON_TIME_PERCENT = 70;
 const AIRCRAFT_SUBJECT_PATTERN = /^Your aircraft/;
 
 const FACTOR_DEFINITIONS = {
@@ -51,13 +48,15 @@ function writeUnknownInputs(factors) {
 
 /** Returns the notable reasons, largest contribution first. The schedule is the fallback. */
 function rankReasons(factors, progress) {
-  const reasons = [progress, ...factors]
+  const reasons = [progress, ...factors.filter(({ isKnown }) => isKnown)]
     .filter(({ contribution }) => getEffect(contribution) !== "neutral")
     .sort((left, right) => Math.abs(right.contribution) - Math.abs(left.contribution));
   return reasons.length > 0 ? reasons : factors.filter(({ key }) => key === "time_of_day");
 }
 
-/** Returns the strongest reason that agrees with the odds, preferring today's facts to general ones. */
+/**
+ * Returns the strongest reason that agrees with the odds, preferring today's facts to general ones.
+ */
 function selectHeadline(reasons, factors, onTimeProb) {
   const expectedEffect = onTimeProb >= USUAL_ON_TIME_PERCENT ? "helps" : "hurts";
   const agreeingReasons = reasons.filter(
@@ -65,7 +64,11 @@ function selectHeadline(reasons, factors, onTimeProb) {
   );
   const reason =
     agreeingReasons.find(({ key }) => !GENERAL_KEYS.includes(key)) ?? agreeingReasons[0];
-  if (reason === undefined) return HEADLINE_WITHOUT_REASON[expectedEffect];
+  if (reason === undefined) {
+    return onTimeProb >= FAIR_ON_TIME_PERCENT
+      ? "Nothing points to a delay so far."
+      : "No single cause of delay stands out.";
+  }
   // The sentence on a tight turn is too long for a headline, so its cause replaces it.
   const inbound = factors.find(({ key }) => key === "inbound");
   const isCausedByInbound =
@@ -88,7 +91,7 @@ function getWeight({ contribution, effect }, totalContribution) {
 
 /** Returns `{ headline, explanation, factors }` for a result of `predictDelay`. */
 export function explainForecast(facts, delayPrediction, model) {
-  const contributions = measureContributions(delayPrediction, model.ensemble);
+  const contributions = measureContributions(delayPrediction, model.ensembles);
   const context = { facts, inputs: delayPrediction.inputs, projection: projectRotation(facts) };
   const factors = FACTOR_KEYS.map((key) => {
     const effect = getEffect(contributions[key]);

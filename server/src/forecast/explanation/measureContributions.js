@@ -1,7 +1,7 @@
-// A contribution is the change in the log-odds of a late arrival that one factor causes: the forecast
-// is scored again without the factor. A positive contribution hurts.
-import { predictLateLogit } from "../distribution/learnedDistribution.js";
-import { LAST_UNINFORMATIVE_LEAD_MIN, STAGE } from "../inputs/progressInputs.js";
+// A contribution is the change in the log-odds of a late arrival that one factor causes: the
+// forecast is scored again without the factor. A positive contribution hurts.
+import { predictLateLogits } from "../distribution/learnedDistribution.js";
+import { LAST_UNINFORMATIVE_LEAD_MIN } from "../inputs/progressInputs.js";
 import { TYPICAL_OVERRUN_MIN } from "../inputs/usualTimes.js";
 
 const TYPICAL_TURN_SLACK_MIN = 20;
@@ -14,62 +14,76 @@ const TYPICAL_SCHEDULE = {
   excessLateShare: 0,
 };
 
-/**
- * A late inbound matters only through the turn, so their joint effect is split by Shapley value: the
- * mean of each one's effect with and without the other.
- */
-function measureRotation({ rotation }, measureChange) {
-  if (rotation === null) return { inbound: 0, turn: 0 };
-  const typicalTurnMin = rotation.usualTurnMin + TYPICAL_TURN_SLACK_MIN;
-  const jointEffect = measureChange({ rotation: null });
-  const turnEffect = measureChange({
-    rotation: { ...rotation, plannedTurnMin: typicalTurnMin, predictedTurnMin: typicalTurnMin },
-  });
-  const inboundEffect = measureChange({
-    rotation: {
-      ...rotation,
-      inboundDelayMin: TYPICAL_OVERRUN_MIN,
-      predictedTurnMin: rotation.plannedTurnMin - TYPICAL_OVERRUN_MIN,
-      remainingEventCount: null,
-      overdueMin: null,
-    },
-  });
+function applyTypicalTurn(rotation) {
+  const turnMin = rotation.usualTurnMin + TYPICAL_TURN_SLACK_MIN;
+  return { ...rotation, plannedTurnMin: turnMin, predictedTurnMin: turnMin };
+}
+
+function removeInboundProgress(rotation) {
   return {
-    inbound: (jointEffect + inboundEffect - turnEffect) / 2,
-    turn: (jointEffect + turnEffect - inboundEffect) / 2,
+    ...rotation,
+    inboundDelayMin: TYPICAL_OVERRUN_MIN,
+    predictedTurnMin: rotation.plannedTurnMin - TYPICAL_OVERRUN_MIN,
+    remainingEventCount: null,
+    overdueMin: null,
   };
+}
+
+/** Returns how much the learned log-odds fall when each input is unknown or typical. */
+function measureInputEffects(inputs, ensembles) {
+  const { rotation, schedule } = inputs;
+  const changesByName = {
+    rotation: { rotation: null },
+    turn: { rotation: rotation && applyTypicalTurn(rotation) },
+    inbound: { rotation: rotation && removeInboundProgress(rotation) },
+    missingInbound: { missingInbound: null },
+    originWeather: { originWeather: null },
+    destinationWeather: { destinationWeather: null },
+    congestion: { congestion: null },
+    schedule: { schedule: { ...schedule, ...TYPICAL_SCHEDULE } },
+    aircraft: { aircraft: null },
+  };
+  const variants = Object.values(changesByName).map((changes) => ({ ...inputs, ...changes }));
+  const [actualLogit, ...variantLogits] = predictLateLogits([inputs, ...variants], ensembles);
+  return Object.fromEntries(
+    Object.keys(changesByName).map((name, index) => [name, actualLogit - variantLogits[index]]),
+  );
 }
 
 /** Measures the effect of still being at the gate. Once the flight has left, its progress leads. */
-function measureProgress({ progress }, measureChange) {
-  if (progress.stage !== STAGE.atGate) return Infinity;
-  if (progress.leadMin >= LAST_UNINFORMATIVE_LEAD_MIN) return 0;
-  const projectedDelayMin = progress.overrunMin ?? TYPICAL_OVERRUN_MIN;
-  return measureChange({
-    progress: { ...progress, leadMin: LAST_UNINFORMATIVE_LEAD_MIN, projectedDelayMin },
-  });
+function measureProgressEffect({ inputs, learned }, ensembles) {
+  const { leadMin, overrunMin } = inputs.progress;
+  if (leadMin === null) return Infinity;
+  if (leadMin >= LAST_UNINFORMATIVE_LEAD_MIN) return 0;
+  const progress = {
+    ...inputs.progress,
+    stage: "notDue",
+    leadMin: LAST_UNINFORMATIVE_LEAD_MIN,
+    projectedDelayMin: overrunMin ?? TYPICAL_OVERRUN_MIN,
+  };
+  return learned.lateLogit - predictLateLogits([{ ...inputs, progress }], ensembles)[0];
+}
+
+function measureRuleEffect(ruleDistributions, learned) {
+  return Math.max(0, ...ruleDistributions.map(({ lateLogit }) => lateLogit - learned.lateLogit));
 }
 
 /** Returns the contribution of each factor key, and of the flight's own `progress`. */
-export function measureContributions({ inputs, learned, rules }, ensemble) {
-  const measureChange = (changes) =>
-    learned.lateLogit - predictLateLogit({ ...inputs, ...changes }, ensemble);
-  const measureGroup = (name) => (inputs[name] === null ? 0 : measureChange({ [name]: null }));
-  const measureRules = (distributions) => {
-    const ruleLogit = Math.max(...distributions.map(({ lateLogit }) => lateLogit));
-    return Math.max(ruleLogit - learned.lateLogit, 0);
-  };
-
-  const rotation = measureRotation(inputs, measureChange);
+export function measureContributions(delayPrediction, ensembles) {
+  const { inputs, learned, rules } = delayPrediction;
+  const effects = measureInputEffects(inputs, ensembles);
   return {
-    progress: measureProgress(inputs, measureChange) + measureRules(rules.progress),
-    inbound: rotation.inbound + measureRules(rules.inbound),
-    turn: rotation.turn,
-    weather_origin: measureGroup("originWeather"),
-    weather_dest: measureGroup("destinationWeather"),
-    congestion: measureGroup("congestion"),
-    advisory: measureRules(rules.advisory),
-    time_of_day: measureChange({ schedule: { ...inputs.schedule, ...TYPICAL_SCHEDULE } }),
-    aircraft: measureGroup("aircraft"),
+    progress:
+      measureProgressEffect(delayPrediction, ensembles) +
+      measureRuleEffect(rules.progress, learned),
+    // A late inbound matters only through the turn, so the two share their effect by Shapley value.
+    inbound: (effects.rotation + effects.inbound - effects.turn) / 2 + effects.missingInbound,
+    turn: (effects.rotation + effects.turn - effects.inbound) / 2,
+    weather_origin: effects.originWeather,
+    weather_dest: effects.destinationWeather,
+    congestion: effects.congestion,
+    advisory: measureRuleEffect(rules.advisory, learned),
+    time_of_day: effects.schedule,
+    aircraft: effects.aircraft,
   };
 }

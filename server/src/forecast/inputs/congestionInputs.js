@@ -1,10 +1,14 @@
+import { getOperatorCode } from "../../flights/flightRecord.js";
 import { getMeasurementTime } from "../congestion.js";
-import { getCompassDirection, getOperatorCode } from "../flightTraits.js";
+import { getCompassDirection, getElapsedMin } from "../flightTraits.js";
+import { clamp } from "../math.js";
 import { getOperatingHour } from "./scheduleInputs.js";
 import { TYPICAL_OVERRUN_MIN } from "./usualTimes.js";
 
 // Each mean includes this many typical flights, so that a nearly empty board indicates little.
 const PRIOR_FLIGHT_COUNT = 6;
+const FULL_BOARD_FLIGHT_COUNT = 100;
+const WIND_ONLY_LEAD_MIN = 360;
 const TYPICAL_DEPARTURE_DELAY_MIN = 6;
 const TYPICAL_ARRIVAL_DELAY_MIN = 0;
 const TYPICAL_LATE_SHARE = 0.18;
@@ -38,6 +42,7 @@ function readAirportCongestion(congestion, operatorCode) {
   const cancelledCount = departures.cancelledCount + arrivals.cancelledCount;
   const operatedCount = departures.departureDelay.flightCount + arrivals.arrivalDelay.flightCount;
   return {
+    flightCount: Math.min(operatedCount, FULL_BOARD_FLIGHT_COUNT),
     departureDelayMin: averageDepartureDelay(departures.recentDepartureDelay),
     upstreamDelayMin: averageDepartureDelay(arrivals.recentDepartureDelay),
     arrivalDelayMin: averageTallies(
@@ -61,6 +66,24 @@ function getTaxiOutExcessMin(congestion, usualTaxiOutMin) {
   return averageTallies([tally], "totalMin", usualTaxiOutMin) - usualTaxiOutMin;
 }
 
+/**
+ * Returns the extra time that today's flights take in this flight's direction. Only the part due to
+ * wind lasts for hours, so further ahead this tends to half the difference from the opposite
+ * direction.
+ */
+function getDirectionOverrunMin({ flight, origin, destination, now }) {
+  const measureExcess = (start, end, direction) =>
+    averageOverrun(
+      start.congestion?.departures.blockOverrunByDirection[direction],
+      end.congestion?.arrivals.blockOverrunByDirection[direction],
+    ) - TYPICAL_OVERRUN_MIN;
+  const returnRoute = { origin: flight.destination, destination: flight.origin };
+  const outwardMin = measureExcess(origin, destination, getCompassDirection(flight));
+  const returnMin = measureExcess(destination, origin, getCompassDirection(returnRoute));
+  const returnWeight = clamp(getElapsedMin(now, flight.schedDep) / WIND_ONLY_LEAD_MIN, 0, 1);
+  return (outwardMin - returnWeight * returnMin) / (1 + returnWeight);
+}
+
 /** Returns how both airports and the airline are running today, or null without either board. */
 export function readCongestionInputs(facts, usualValues) {
   const { flight, origin, destination, previousLegs, now } = facts;
@@ -69,7 +92,6 @@ export function readCongestionInputs(facts, usualValues) {
     .flatMap(({ departures, arrivals }) => [departures, arrivals]);
   if (boardSides.length === 0) return null;
 
-  const direction = getCompassDirection(flight);
   const operatorCode = getOperatorCode(flight);
   return {
     measurementHour: getOperatingHour(getMeasurementTime(now), flight.origin),
@@ -82,10 +104,7 @@ export function readCongestionInputs(facts, usualValues) {
     inboundOriginDelayMin: averageDepartureDelay(
       ...boardSides.map((side) => side.departureDelayByOrigin[previousLegs[0]?.origin.iata]),
     ),
-    directionOverrunMin: averageOverrun(
-      origin.congestion?.departures.blockOverrunByDirection[direction],
-      destination.congestion?.arrivals.blockOverrunByDirection[direction],
-    ),
+    directionOverrunMin: getDirectionOverrunMin(facts),
     taxiOutExcessMin: getTaxiOutExcessMin(origin.congestion, usualValues.taxiOutMin),
   };
 }

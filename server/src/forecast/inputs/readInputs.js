@@ -1,21 +1,14 @@
-import { getAircraftAgeYears } from "@chocks/core/operations";
-
 import { findFlightAircraftType, SIZE_CLASSES } from "../../aircraft/aircraftTypes.js";
 import { hasTakenOff } from "../../flights/flightProgress.js";
-import { getServiceYear } from "../flightTraits.js";
 import { readCongestionInputs } from "./congestionInputs.js";
 import { readProgressInputs } from "./progressInputs.js";
-import { readRotationInputs } from "./rotationInputs.js";
+import { readMissingInboundInputs, readRotationInputs } from "./rotationInputs.js";
 import { readScheduleInputs } from "./scheduleInputs.js";
 import { readWeatherInputs } from "./weatherInputs.js";
 
 function readAircraftInputs(facts) {
   const aircraftType = findFlightAircraftType(facts);
-  if (aircraftType === null) return null;
-  return {
-    sizeLevel: SIZE_CLASSES.indexOf(aircraftType.sizeClass),
-    ageYears: getAircraftAgeYears(facts.aircraft?.builtYear ?? null, getServiceYear(facts.flight)),
-  };
+  return aircraftType && { sizeLevel: SIZE_CLASSES.indexOf(aircraftType.sizeClass) };
 }
 
 /** Reduces the facts to the model's inputs, in groups. An unknown or irrelevant group is null. */
@@ -26,6 +19,7 @@ export function readInputs(facts, statistics) {
     schedule: readScheduleInputs(flight, usualValues),
     progress: readProgressInputs(facts, usualValues),
     rotation: readRotationInputs(facts, usualValues, statistics),
+    missingInbound: readMissingInboundInputs(facts),
     congestion: readCongestionInputs(facts, usualValues),
     originWeather: hasTakenOff(flight) ? null : readWeatherInputs(facts.origin, now),
     destinationWeather: readWeatherInputs(facts.destination, now),

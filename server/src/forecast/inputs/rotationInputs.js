@@ -2,14 +2,23 @@ import { MS_PER_MINUTE } from "@chocks/core/time";
 
 import { hasArrived, hasLeftGate } from "../../flights/flightProgress.js";
 import { hasFreshLiveReport } from "../../flights/flightRecord.js";
+import { findDivertedInbound } from "../../flights/rotation.js";
 import { getMinTurnMin } from "../../operations/minimumTurn.js";
 import { getElapsedMin } from "../flightTraits.js";
+import { clamp } from "../math.js";
+import { getStage } from "./progressInputs.js";
 import { projectUsualArrival } from "./usualTimes.js";
 
 const MAX_PREVIOUS_LEG_COUNT = 5;
 // The mean of a hurried turn minus the minimum turn, for a carrier that is not in the history.
 const TYPICAL_TURN_EXCESS_MIN = 12;
 const NO_PENDING_DEPARTURE_MIN = -720;
+const CAUSE = { noEarlierLeg: 1, endsElsewhere: 2, diverted: 3 };
+const INBOUND_LEAD_RANGE_MIN = [-600, 300];
+
+function getPlannedTurnMin(arrivingLeg, departingLeg) {
+  return arrivingLeg?.schedArr ? getElapsedMin(arrivingLeg.schedArr, departingLeg.schedDep) : null;
+}
 
 function estimateTurnMin(usualValues, minTurnMin) {
   return minTurnMin + (usualValues.turnExcessMin ?? TYPICAL_TURN_EXCESS_MIN);
@@ -37,13 +46,17 @@ function listPendingLegs(legs) {
   return departedIndex === -1 ? legs : legs.slice(0, departedIndex);
 }
 
-/** Counts the inbound's arrival and take-off, and each pending departure, that are still to come. */
+/**
+ * Counts the inbound's arrival and take-off, and each pending departure, that are still to come.
+ */
 function countRemainingEvents(inbound, pendingLegs) {
   if (hasArrived(inbound)) return 0;
   return inbound.actTakeoff === null ? 2 + pendingLegs.length : 1;
 }
 
-/** Returns how long the aircraft's next departure is overdue, or null if the feed is silent on it. */
+/**
+ * Returns how long the aircraft's next departure is overdue, or null if the feed is silent on it.
+ */
 function getOverdueMin(nextLeg, now) {
   if (nextLeg === undefined) return NO_PENDING_DEPARTURE_MIN;
   if (now < nextLeg.schedDep) {
@@ -68,6 +81,8 @@ export function readRotationInputs(facts, usualValues, statistics) {
   const overdueMin = getOverdueMin(pendingLegs.at(-1), now);
   return {
     legCount: legs.length,
+    inboundLeadMin: clamp(getElapsedMin(now, inbound.schedDep), ...INBOUND_LEAD_RANGE_MIN),
+    previousPlannedTurnMin: getPlannedTurnMin(legs[1], inbound),
     plannedTurnMin: getElapsedMin(scheduledArrival, flight.schedDep),
     predictedTurnMin: getElapsedMin(inboundArrival, flight.schedDep),
     usualTurnMin: estimateTurnMin(usualValues, minTurnMin),
@@ -76,4 +91,18 @@ export function readRotationInputs(facts, usualValues, statistics) {
     remainingEventCount: overdueMin === null ? null : countRemainingEvents(inbound, pendingLegs),
     overdueMin,
   };
+}
+
+/** Says why a known rotation shows no inbound, or returns null. */
+export function readMissingInboundInputs(facts) {
+  const { flight, rotation, previousLegs, now } = facts;
+  if (rotation === null || previousLegs.length > 0 || hasLeftGate(flight)) return null;
+  const earlierLeg = rotation[rotation.indexOf(flight) - 1];
+  const plannedTurnMin = getPlannedTurnMin(earlierLeg, flight);
+  if (earlierLeg === undefined) return { cause: CAUSE.noEarlierLeg, plannedTurnMin };
+  if (findDivertedInbound(facts) !== null) return { cause: CAUSE.diverted, plannedTurnMin };
+  // Live, a leg that ends elsewhere may be an outdated assignment, and in history it may reveal a
+  // later swap. So its timing counts only once the flight has in fact failed to leave.
+  const isOverdue = getStage(flight, now) === "overdue";
+  return { cause: CAUSE.endsElsewhere, plannedTurnMin: isOverdue ? plannedTurnMin : null };
 }

@@ -1,8 +1,9 @@
+import { MINUTES_PER_DAY } from "@chocks/core/time";
+
 import { getLocalMinuteOfDay } from "../../reference/localTime.js";
 import { getElapsedMin } from "../flightTraits.js";
 import { convertToLogit } from "../math.js";
 
-const MINUTES_PER_DAY = 24 * 60;
 // Delays accumulate through the evening and past midnight, and reset before the first departures.
 const OPERATING_DAY_START_MINUTE = 4 * 60;
 const ANNUAL_LATE_SHARE = 0.2;
@@ -33,6 +34,7 @@ export function readScheduleInputs(flight, usualValues) {
     destinationLateness: usualValues.destinationLateness,
     excessLateShare: usualValues.excessLateShare,
     gateDelayMin: usualValues.gateDelayMin,
+    taxiInMin: usualValues.taxiInMin,
     routeOverrunMin: usualValues.blockOverrunMin,
   };
 }

@@ -24,10 +24,10 @@ export function estimateOverrunMin(leg, usualValues) {
 }
 
 /**
- * Where the feed has no runway times, a flight stays "departed" until it arrives. So that phase means
- * taxiing only in a country whose take-offs show on the origin's board.
+ * Where the feed has no runway times, a flight stays "departed" until it arrives. So that phase
+ * means taxiing only in a country whose take-offs show on the origin's board.
  */
-function isKnownToBeTaxiing(leg, { flight, origin, now }) {
+export function isKnownToBeTaxiing(leg, { flight, origin, now }) {
   if (leg.phase !== "departed" || leg.actDep === null || !hasFreshLiveReport(leg, now))
     return false;
   return (
@@ -45,7 +45,9 @@ function getEquivalentDeparture(leg, facts, usualValues) {
   return Math.max(leg.actDep, leg.liveUpdatedAt - taxiOutMs);
 }
 
-/** Projects a leg's gate arrival with its usual block and taxi times instead of the scheduled ones. */
+/**
+ * Projects a leg's gate arrival with its usual block and taxi times instead of the scheduled ones.
+ */
 export function projectUsualArrival(leg, { facts, usualValues, aircraftReadyAt }) {
   const overrunMin = estimateOverrunMin(leg, usualValues) ?? TYPICAL_OVERRUN_MIN;
   const usualLeg = {

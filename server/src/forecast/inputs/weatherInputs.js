@@ -4,9 +4,11 @@ import { ICING_LEVELS, PRECIP_LEVELS } from "../../weather/classifyConditions.js
 import { rateConditions } from "../../weather/rateConditions.js";
 
 const OBSERVATION_MAX_AGE_MS = 2 * MS_PER_HOUR;
-// Forecasts and reports outside the US do not distinguish values above these.
+// Beyond each of these values, conditions no longer affect flights.
 const UNRESTRICTED_VISIBILITY_M = 9600;
-const UNRESTRICTED_CEILING_FT = 5000;
+const UNRESTRICTED_CEILING_FT = 15_000;
+const FROST_FREE_TEMPERATURE_C = 5;
+const DRY_DEW_POINT_C = 10;
 
 /** Returns the Conditions for the flight's own time, else a current observation, else null. */
 export function selectModelConditions({ weather, observation }, now) {
@@ -14,10 +16,21 @@ export function selectModelConditions({ weather, observation }, now) {
   return weather ?? (isCurrent ? observation : null);
 }
 
+/** A forecast has no temperatures, so the observation supplies them. Humid air precedes storms. */
+export function readAirInputs(conditions, observation) {
+  const temperatureC = conditions.temperatureC ?? observation?.temperatureC ?? null;
+  const dewPointC = conditions.dewPointC ?? observation?.dewPointC ?? null;
+  return {
+    temperatureC: Math.min(temperatureC ?? Infinity, FROST_FREE_TEMPERATURE_C),
+    dewPointC: Math.max(dewPointC ?? -Infinity, DRY_DEW_POINT_C),
+  };
+}
+
 export function readWeatherInputs(airportFacts, now) {
   const conditions = selectModelConditions(airportFacts, now);
   if (conditions === null) return null;
   const { classification, impactLevel } = rateConditions(conditions, airportFacts.runwayHeadings);
+  const { temperatureC, dewPointC } = readAirInputs(conditions, airportFacts.observation);
   return {
     impactLevel,
     peakWindKt: Math.max(conditions.windKt ?? 0, conditions.gustKt ?? 0),
@@ -26,5 +39,7 @@ export function readWeatherInputs(airportFacts, now) {
     precipLevel: PRECIP_LEVELS.indexOf(classification.precip),
     icingLevel: ICING_LEVELS.indexOf(classification.icingRisk ?? "none"),
     thunderstormLevel: Number(classification.hasThunderstorm),
+    temperatureC,
+    dewPointC,
   };
 }

@@ -62,9 +62,9 @@ function estimateUsualValues(tables, profile, isTraining) {
 }
 
 /**
- * Returns `{ getUsualValues(flight) }` over fitted `tables`. The monthly table is never used for the
- * year being forecast. With `isTraining` neither is flight history, so that no sample's own outcome
- * is among its features.
+ * Returns `{ getUsualValues(flight) }` over fitted `tables`. The monthly table is never used for
+ * the year being forecast. With `isTraining` neither is flight history, so that no sample's own
+ * outcome is among its features.
  */
 export function createStatistics(tables, { isTraining = false } = {}) {
   const cache = new LRUCache({

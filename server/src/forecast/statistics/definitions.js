@@ -1,8 +1,10 @@
 // A statistic is a usual value, such as a route's block time. It is a sum of terms, each a table
-// indexed by one of the keys below. A term's number is its prior count: the number of flights
-// at which its mean gets half weight. A prior count of 0 marks a term without which the sum is unknown.
+// indexed by one of the keys below. A term's number is its prior count: the number of flights at
+// which its mean gets half weight. A prior count of 0 marks a term without which the sum is
+// unknown.
+import { getOperatorCode } from "../../flights/flightRecord.js";
 import { getLocalMinuteOfDay } from "../../reference/localTime.js";
-import { getOperatorCode, getServiceYear } from "../flightTraits.js";
+import { getServiceYear } from "../flightTraits.js";
 
 const TIME_BAND_MIN = 180;
 
@@ -29,6 +31,7 @@ export const FLIGHT_STATISTICS = {
   },
   blockOverrunMin: { carrier: 30, route: 60, carrierRoute: 60 },
   taxiOutMin: { origin: 0, carrierOrigin: 30, originTime: 30 },
+  taxiInMin: { destination: 0, carrierDestination: 30 },
   turnExcessMin: { carrier: 0, origin: 30, carrierOrigin: 30, carrierRoute: 30 },
   gateDelayMin: {
     carrier: 50,
@@ -85,6 +88,7 @@ export function getFlightKeys(profile) {
     year,
     carrier: carrierCode,
     origin: originIata,
+    destination: destinationIata,
     route: `${originIata} ${destinationIata}`,
     carrierOrigin: `${carrierCode} ${originIata}`,
     carrierDestination: `${carrierCode} ${destinationIata}`,

@@ -44,7 +44,9 @@ function buildAirportFacts(iata, { nowMin, conditions, boardDelayMin, advisories
   };
 }
 
-/** Returns facts with every input known. By default nothing is wrong, two hours before departure. */
+/**
+ * Returns facts with every input known. By default nothing is wrong, two hours before departure.
+ */
 export function buildScenario({
   nowMin = -120,
   inboundDelayMin = 0,

@@ -5,18 +5,22 @@ import { FEATURES } from "@chocks/server/forecast/features";
 import { loadModel } from "@chocks/server/forecast/loadModel";
 
 import { buildFlightRow, readRows } from "../testing/historyFiles.js";
-import { buildDataset } from "./buildDataset.js";
+import { buildDatasets } from "./buildDatasets.js";
 import { computeModelVersion } from "./fitModel.js";
 import { TRAINING_SETTINGS } from "./settings.js";
 
 const { statistics } = await loadModel();
+const samplingWindows = TRAINING_SETTINGS.samplingWindows.map((window) => ({
+  ...window,
+  drawsPerFlight: 30,
+}));
 
 async function prepareTraining({ rowOverrides, settingOverrides } = {}) {
   const history = await readRows([buildFlightRow(rowOverrides)]);
   const { flights } = history;
-  const settings = { ...TRAINING_SETTINGS, instantsPerFlight: 200, ...settingOverrides };
-  const dataset = buildDataset({ flights, history, statistics, settings, onProgress() {} });
-  return { flights, dataset, settings };
+  const settings = { ...TRAINING_SETTINGS, samplingWindows, ...settingOverrides };
+  const datasets = buildDatasets({ flights, history, statistics, settings, onProgress() {} });
+  return { flights, datasets, settings };
 }
 
 function getColumn({ matrix }, featureName) {
@@ -25,14 +29,14 @@ function getColumn({ matrix }, featureName) {
 }
 
 test("a label says whether the arrival delay reached the row's threshold", async () => {
-  const { dataset } = await prepareTraining();
+  const dataset = (await prepareTraining()).datasets.notDue;
   const expectedLabels = getColumn(dataset, "threshold").map((thresholdMin) => thresholdMin <= 5);
   assert.deepEqual(dataset.labels, expectedLabels);
 });
 
 test("the rows cover every stage of a flight", async () => {
-  const { dataset } = await prepareTraining();
-  assert.deepEqual(new Set(getColumn(dataset, "progress.stage")), new Set([0, 1, 2, 3]));
+  const { datasets, settings } = await prepareTraining();
+  assert.deepEqual(new Set(Object.keys(datasets)), new Set(Object.keys(settings.stages)));
 });
 
 const version = computeModelVersion(await prepareTraining());
