@@ -1,6 +1,7 @@
 import { createReadStream } from "node:fs";
 import { extname } from "node:path";
-import { compose } from "node:stream";
+import { PassThrough } from "node:stream";
+import { pipeline } from "node:stream/promises";
 import { createGunzip } from "node:zlib";
 
 import Papa from "papaparse";
@@ -13,28 +14,36 @@ const MISSING_VALUES = new Set(["", "M", "NA", "null"]);
 // Excludes the "._" metadata entries that macOS adds to an archive.
 const CSV_ENTRY_PATTERN = /(^|\/)[^./][^/]*\.csv$/i;
 
+/** Returns, for each CSV table in the file, the streams that yield its bytes when piped in order. */
 async function openCsvStreams(path) {
   const extension = extname(path).toLowerCase();
-  if (extension === ".gz") return [compose(createReadStream(path), createGunzip())];
-  if (extension !== ".zip") return [createReadStream(path)];
+  if (extension === ".gz") return [[createReadStream(path), createGunzip()]];
+  if (extension !== ".zip") return [[createReadStream(path)]];
   const archive = await unzipper.Open.file(path);
   const entries = archive.files.filter((entry) => CSV_ENTRY_PATTERN.test(entry.path));
   if (entries.length === 0) throw new Error("the archive contains no .csv file");
-  return entries.map((entry) => entry.stream());
+  return entries.map((entry) => [entry.stream()]);
 }
 
-function parseCsv(stream, onCells) {
-  return new Promise((resolve, reject) => {
-    Papa.parse(compose(stream, new TextDecoderStream()).setEncoding("utf8"), {
+async function parseCsv(streams, onCells) {
+  const textStream = new PassThrough({ encoding: "utf8" });
+  const parsing = new Promise((resolve, reject) => {
+    Papa.parse(textStream, {
       // Cells are trimmed, so this also reads CRLF and a mixture of the two.
       newline: "\n",
       comments: "#",
       skipEmptyLines: "greedy",
+      beforeFirstChunk: (text) => text.replace(Papa.BYTE_ORDER_MARK, ""),
       chunk: ({ data }) => data.forEach(onCells),
       complete: resolve,
       error: reject,
     });
   });
+  try {
+    await Promise.all([pipeline(...streams, textStream), parsing]);
+  } finally {
+    streams[0].destroy();
+  }
 }
 
 /** Returns a function that converts a row's cells to `{ column: text | null }`. */
@@ -60,10 +69,10 @@ function createRowMapper(headerCells, { requiredColumns, optionalColumns = [] })
   };
 }
 
-async function appendRecords(table, stream, format) {
+async function appendRecords(table, streams, format) {
   let mapRow = null;
   let rowNumber = 0;
-  await parseCsv(stream, (cells) => {
+  await parseCsv(streams, (cells) => {
     rowNumber += 1;
     if (mapRow === null) {
       mapRow = createRowMapper(cells, format);
@@ -91,7 +100,7 @@ function describeTable({ records, skippedCount, firstSkipReason }) {
 export async function readTable(path, format, onProgress = () => {}) {
   const table = { records: [], skippedCount: 0, firstSkipReason: null };
   try {
-    for (const stream of await openCsvStreams(path)) await appendRecords(table, stream, format);
+    for (const streams of await openCsvStreams(path)) await appendRecords(table, streams, format);
   } catch (error) {
     throw new InputError(`Cannot read ${path}: ${error.message}`, { cause: error });
   }
