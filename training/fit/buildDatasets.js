@@ -10,7 +10,7 @@ import { getArrivalDelayMin } from "../history/outcomes.js";
 import { BLANKERS_BY_INPUT } from "../replay/blankInputs.js";
 import { createReplay } from "../replay/createReplay.js";
 import { drawSamples, drawUniform } from "./drawSamples.js";
-import { createAnomalyGetter } from "./seasonAnomalies.js";
+import { measureSeasonAnomalies } from "./seasonAnomalies.js";
 
 const THRESHOLD_LOGIT_RANGE = [-3.6, 2.8];
 const PROGRESS_INTERVAL_SAMPLES = 500_000;
@@ -47,13 +47,13 @@ function appendRows(dataset, { inputs, arrivalDelayMin, randomThresholdCount }, 
 }
 
 /**
- * Replays `flights` at random instants and returns `{ rowCount, matrix, labels, initialScores }`
- * for each stage that occurs. Each row asks whether the arrival delay reached one threshold.
+ * Replays `flights` at random instants and returns `{ rowCount, matrix, labels, initialScores }` for
+ * each stage that occurs. Each row asks whether the arrival delay reached one threshold.
  */
 export function buildDatasets({ flights, history, statistics, settings, onProgress }) {
   const random = randomLcg(settings.seed);
   const replay = createReplay(history);
-  const getAnomaly = createAnomalyGetter({ flights, history, statistics });
+  const anomaliesByDate = measureSeasonAnomalies({ flights, history, statistics });
   const samples = drawSamples({ flights, history, settings }, random);
   const sampleCounts = rollups(
     samples,
@@ -73,7 +73,7 @@ export function buildDatasets({ flights, history, statistics, settings, onProgre
     const facts = blankAtRandom(replay.getFacts(flight, now), settings.blankingRates, random);
     const hasInbound = !history.oneAirportArrivals.has(flight);
     const inputs = readInputs(hasInbound ? facts : BLANKERS_BY_INPUT.rotation(facts), statistics);
-    inputs.schedule.seasonLogit += getAnomaly(flight, inputs);
+    inputs.schedule.seasonLogit += anomaliesByDate.get(flight.serviceDate) ?? 0;
     const { randomThresholdCount } = settings.stages[stage];
     const arrivalDelayMin = getArrivalDelayMin(flight);
     appendRows(datasets[stage], { inputs, arrivalDelayMin, randomThresholdCount }, random);

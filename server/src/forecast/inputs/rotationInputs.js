@@ -6,7 +6,6 @@ import { findDivertedInbound } from "../../flights/rotation.js";
 import { getMinTurnMin } from "../../operations/minimumTurn.js";
 import { getElapsedMin } from "../flightTraits.js";
 import { clamp } from "../math.js";
-import { getStage } from "./progressInputs.js";
 import { projectUsualArrival } from "./usualTimes.js";
 
 const MAX_PREVIOUS_LEG_COUNT = 5;
@@ -46,17 +45,13 @@ function listPendingLegs(legs) {
   return departedIndex === -1 ? legs : legs.slice(0, departedIndex);
 }
 
-/**
- * Counts the inbound's arrival and take-off, and each pending departure, that are still to come.
- */
+/** Counts the inbound's arrival and take-off, and each pending departure, that are still to come. */
 function countRemainingEvents(inbound, pendingLegs) {
   if (hasArrived(inbound)) return 0;
   return inbound.actTakeoff === null ? 2 + pendingLegs.length : 1;
 }
 
-/**
- * Returns how long the aircraft's next departure is overdue, or null if the feed is silent on it.
- */
+/** Returns how long the aircraft's next departure is overdue, or null if the feed is silent on it. */
 function getOverdueMin(nextLeg, now) {
   if (nextLeg === undefined) return NO_PENDING_DEPARTURE_MIN;
   if (now < nextLeg.schedDep) {
@@ -93,16 +88,20 @@ export function readRotationInputs(facts, usualValues, statistics) {
   };
 }
 
-/** Says why a known rotation shows no inbound, or returns null. */
+/**
+ * Says why a known rotation shows no inbound, or returns null. The timing of a leg that ends
+ * elsewhere is left out: in history it mostly reveals a later swap, which no live feed can show.
+ */
 export function readMissingInboundInputs(facts) {
-  const { flight, rotation, previousLegs, now } = facts;
+  const { flight, rotation, previousLegs } = facts;
   if (rotation === null || previousLegs.length > 0 || hasLeftGate(flight)) return null;
-  const earlierLeg = rotation[rotation.indexOf(flight) - 1];
-  const plannedTurnMin = getPlannedTurnMin(earlierLeg, flight);
-  if (earlierLeg === undefined) return { cause: CAUSE.noEarlierLeg, plannedTurnMin };
-  if (findDivertedInbound(facts) !== null) return { cause: CAUSE.diverted, plannedTurnMin };
-  // Live, a leg that ends elsewhere may be an outdated assignment, and in history it may reveal a
-  // later swap. So its timing counts only once the flight has in fact failed to leave.
-  const isOverdue = getStage(flight, now) === "overdue";
-  return { cause: CAUSE.endsElsewhere, plannedTurnMin: isOverdue ? plannedTurnMin : null };
+  const divertedLeg = findDivertedInbound(facts);
+  if (divertedLeg === null) {
+    const hasEarlierLeg = rotation.indexOf(flight) > 0;
+    return {
+      cause: hasEarlierLeg ? CAUSE.endsElsewhere : CAUSE.noEarlierLeg,
+      plannedTurnMin: null,
+    };
+  }
+  return { cause: CAUSE.diverted, plannedTurnMin: getPlannedTurnMin(divertedLeg, flight) };
 }
