@@ -4,7 +4,8 @@ import { MS_PER_MINUTE } from "@chocks/core/time";
 import { hasArrived, hasLanded, hasLeftGate } from "../flights/flightProgress.js";
 import { hasFreshLiveReport } from "../flights/flightRecord.js";
 
-const TAXI_OUT_MS = 17 * MS_PER_MINUTE;
+export const TYPICAL_TAXI_OUT_MIN = 17;
+const TAXI_OUT_MS = TYPICAL_TAXI_OUT_MIN * MS_PER_MINUTE;
 export const TAXI_IN_MS = 7 * MS_PER_MINUTE;
 // A flight recovers at most this many minutes plus this share of its scheduled block time.
 const MAX_RECOVERY_BASE_MIN = 15;

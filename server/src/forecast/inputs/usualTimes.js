@@ -1,14 +1,17 @@
 import { MS_PER_MINUTE } from "@chocks/core/time";
 
 import { hasFreshLiveReport } from "../../flights/flightRecord.js";
-import { projectArrival, projectDeparture } from "../../operations/projectLeg.js";
+import {
+  projectArrival,
+  projectDeparture,
+  TYPICAL_TAXI_OUT_MIN,
+} from "../../operations/projectLeg.js";
 import { getElapsedMin } from "../flightTraits.js";
 import { clamp } from "../math.js";
 import { getSeasonalWindMin } from "../statistics/seasonalWind.js";
 
 /** The mean of flown minus scheduled block time on US flights. */
 export const TYPICAL_OVERRUN_MIN = -6;
-export const TYPICAL_TAXI_OUT_MIN = 17;
 // A larger difference means that the route is now flown differently, as by another aircraft type.
 const OVERRUN_RANGE_MIN = [-45, 20];
 // After this long, a missing take-off is more likely a gap in the feed than a queue.

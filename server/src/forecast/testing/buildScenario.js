@@ -5,9 +5,9 @@ import {
   buildObservation,
   buildRouteFlight,
 } from "../../flights/testing/buildRecords.js";
+import { TYPICAL_TAXI_OUT_MIN } from "../../operations/projectLeg.js";
 import { buildFacts, buildFlight, getRelativeTime } from "../../testing/buildFacts.js";
 import { measureCongestion } from "../congestion.js";
-import { TYPICAL_TAXI_OUT_MIN } from "../inputs/usualTimes.js";
 
 /** Returns `leg` as a live feed shows it at `now`, when it runs `delayMin` late throughout. */
 function reportLeg(leg, delayMin, now, taxiOutMin = TYPICAL_TAXI_OUT_MIN) {
