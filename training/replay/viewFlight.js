@@ -1,6 +1,6 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from "@chocks/core/time";
 import { createFlight } from "@chocks/server/flights/flightRecord";
-import { TYPICAL_TAXI_OUT_MIN } from "@chocks/server/forecast/inputs/usualTimes";
+import { TYPICAL_TAXI_OUT_MIN } from "@chocks/server/operations/projectLeg";
 
 const AIRCRAFT_ASSIGNMENT_LEAD_MS = MS_PER_DAY;
 // Used only for the phase of a flight whose file has no wheels-off column.
