@@ -104,3 +104,17 @@ test("the explanation says what is unknown", () => {
     /We have no word yet on the inbound flight or the aircraft type\.$/,
   );
 });
+
+test("fair weather does not hurt at any stage of a flight", () => {
+  const actDep = getRelativeTime(22);
+  const scenarios = [
+    { nowMin: -120 },
+    { nowMin: 20 },
+    { nowMin: 30, flight: { phase: "departed", actDep } },
+    { nowMin: 90, flight: { phase: "airborne", actDep, actTakeoff: getRelativeTime(38) } },
+  ];
+  for (const prediction of scenarios.map(forecastScenario)) {
+    assert.notEqual(findFactor(prediction, "weather_origin").effect, "hurts");
+    assert.notEqual(findFactor(prediction, "weather_dest").effect, "hurts");
+  }
+});

@@ -1,4 +1,5 @@
 import { hasLanded } from "../../flights/flightProgress.js";
+import { joinSentences } from "../../summary/sentences.js";
 import { createDescription, createUnknownDescription, getCityName } from "./wording.js";
 
 const MIN_FLIGHT_COUNT = 8;
@@ -74,5 +75,6 @@ export function describeCongestion({ facts, inputs, effect }) {
 
   const cities = calmAirports.map(({ city }) => city).join(" and ");
   const verb = calmAirports.length === 1 ? "is" : "are";
-  return createDescription(`${cities} ${verb} running ${ADVERB_BY_EFFECT[effect]}.`);
+  const calmSentence = `${cities} ${verb} running ${ADVERB_BY_EFFECT[effect]}.`;
+  return createDescription(joinSentences([calmSentence, disruption]));
 }

@@ -3,10 +3,12 @@ import { hasTakenOff } from "../../flights/flightProgress.js";
 import { formatSentence } from "../../summary/sentences.js";
 import { describeConditions } from "../../weather/describeConditions.js";
 import { IMPACT, rateConditions } from "../../weather/rateConditions.js";
-import { readAirInputs, selectModelConditions } from "../inputs/weatherInputs.js";
+import {
+  HUMID_DEW_POINT_C,
+  readAirInputs,
+  selectModelConditions,
+} from "../inputs/weatherInputs.js";
 import { createDescription, createUnknownDescription, getCityName } from "./wording.js";
-
-const HUMID_DEW_POINT_C = 18;
 
 /** Names a condition that is not a hazard itself but often precedes one, or returns null. */
 function describePrecursor(conditions, observation) {

@@ -3,6 +3,7 @@
 import { predictLateLogits } from "../distribution/learnedDistribution.js";
 import { LAST_UNINFORMATIVE_LEAD_MIN } from "../inputs/progressInputs.js";
 import { TYPICAL_OVERRUN_MIN } from "../inputs/usualTimes.js";
+import { removeAdverseConditions } from "../inputs/weatherInputs.js";
 
 const TYPICAL_TURN_SLACK_MIN = 20;
 const TYPICAL_SCHEDULE = {
@@ -31,7 +32,7 @@ function removeInboundProgress(rotation) {
 
 /** Returns how much the learned log-odds fall when each input is unknown or typical. */
 function measureInputEffects(inputs, ensembles) {
-  const { rotation, schedule } = inputs;
+  const { rotation, schedule, originWeather, destinationWeather } = inputs;
   const changesByName = {
     rotation: { rotation: null },
     turn: { rotation: rotation && applyTypicalTurn(rotation) },
@@ -39,6 +40,10 @@ function measureInputEffects(inputs, ensembles) {
     missingInbound: { missingInbound: null },
     originWeather: { originWeather: null },
     destinationWeather: { destinationWeather: null },
+    originAdverse: { originWeather: originWeather && removeAdverseConditions(originWeather) },
+    destinationAdverse: {
+      destinationWeather: destinationWeather && removeAdverseConditions(destinationWeather),
+    },
     congestion: { congestion: null },
     schedule: { schedule: { ...schedule, ...TYPICAL_SCHEDULE } },
     aircraft: { aircraft: null },
@@ -79,8 +84,9 @@ export function measureContributions(delayPrediction, ensembles) {
     // A late inbound matters only through the turn, so the two share their effect by Shapley value.
     inbound: (effects.rotation + effects.inbound - effects.turn) / 2 + effects.missingInbound,
     turn: (effects.rotation + effects.turn - effects.inbound) / 2,
-    weather_origin: effects.originWeather,
-    weather_dest: effects.destinationWeather,
+    // Weather hurts by no more than its adverse conditions do, whatever unknown weather would score.
+    weather_origin: Math.min(effects.originWeather, effects.originAdverse),
+    weather_dest: Math.min(effects.destinationWeather, effects.destinationAdverse),
     congestion: effects.congestion,
     advisory: measureRuleEffect(rules.advisory, learned),
     time_of_day: effects.schedule,

@@ -10,6 +10,9 @@ const UNRESTRICTED_CEILING_FT = 15_000;
 const FROST_FREE_TEMPERATURE_C = 5;
 const DRY_DEW_POINT_C = 10;
 
+export const HUMID_DEW_POINT_C = 18;
+const FAIR_WIND_KT = 12;
+
 /** Returns the Conditions for the flight's own time, else a current observation, else null. */
 export function selectModelConditions({ weather, observation }, now) {
   const isCurrent = observation !== null && now - observation.observedAt <= OBSERVATION_MAX_AGE_MS;
@@ -23,6 +26,21 @@ export function readAirInputs(conditions, observation) {
   return {
     temperatureC: Math.min(temperatureC ?? Infinity, FROST_FREE_TEMPERATURE_C),
     dewPointC: Math.max(dewPointC ?? -Infinity, DRY_DEW_POINT_C),
+  };
+}
+
+/** Returns `weatherInputs` with every condition that is worse than fair weather made fair. */
+export function removeAdverseConditions(weatherInputs) {
+  return {
+    impactLevel: 0,
+    peakWindKt: Math.min(weatherInputs.peakWindKt, FAIR_WIND_KT),
+    visibilityM: UNRESTRICTED_VISIBILITY_M,
+    ceilingFt: UNRESTRICTED_CEILING_FT,
+    precipLevel: 0,
+    icingLevel: 0,
+    thunderstormLevel: 0,
+    temperatureC: Math.max(weatherInputs.temperatureC, 0),
+    dewPointC: Math.min(weatherInputs.dewPointC, HUMID_DEW_POINT_C),
   };
 }
 
