@@ -1,5 +1,6 @@
 // The app in Chromium, the real server, PostgreSQL and the trained model, on the stand-in airline.
 import { formatFlightCode } from "@chocks/core/flightCode";
+import { MS_PER_HOUR } from "@chocks/core/time";
 import { getLegId } from "@chocks/server/flights/flightRecord";
 import { createTestDatabase } from "@chocks/server/testing/testDatabase";
 
@@ -39,6 +40,11 @@ async function addExampleFlight(app, label, now = Date.now()) {
   return getLegId(flight);
 }
 
+/** Adds a daily flight at least 2 hours before departure, so its status cannot change in a test. */
+function addUpcomingFlight(app, label) {
+  return addExampleFlight(app, label, Date.now() + 2 * MS_PER_HOUR);
+}
+
 function changeGate(request, devServer, legId) {
   return request.post(`${devServer.controlUrl}/changes/${legId}/gate`, { failOnStatusCode: true });
 }
@@ -62,7 +68,7 @@ test("a gate change sends one notification, and its tap opens the flight", async
   devServer,
   request,
 }) => {
-  const legId = await addExampleFlight(app, DAILY_LABEL);
+  const legId = await addUpcomingFlight(app, DAILY_LABEL);
   await app.getButton("Back").click();
 
   await changeGate(request, devServer, legId);
@@ -73,9 +79,9 @@ test("a gate change sends one notification, and its tap opens the flight", async
 });
 
 test("a deleted flight sends no notification", async ({ app, devServer, page, request }) => {
-  const deletedLegId = await addExampleFlight(app, DAILY_LABEL);
+  const deletedLegId = await addUpcomingFlight(app, DAILY_LABEL);
   await app.getButton("Back").click();
-  const watchedLegId = await addExampleFlight(app, "Overnight");
+  const watchedLegId = await addUpcomingFlight(app, "Overnight");
   await app.getButton("Back").click();
   const unwatchResponse = waitForWatchResponse(page, "DELETE");
   await app.deleteFlightBySwipe("XY 123");
