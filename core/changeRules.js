@@ -13,7 +13,7 @@ import {
   formatStatusChange,
 } from "./changeMessages.js";
 import { getCrewRisk } from "./operations.js";
-import { hasDeparted } from "./status.js";
+import { hasDeparted, isDisrupted } from "./status.js";
 import { addMinutesToIsoTime, getMinutesBetween } from "./time.js";
 
 const DELAY_CHANGE_THRESHOLD_MIN = 15;
@@ -28,10 +28,6 @@ const PHASE_INDEX_BY_STATUS = {
   landed: 5,
   arrived: 6,
 };
-
-function isDisrupted({ snapshot }) {
-  return snapshot.status === "cancelled" || snapshot.status === "diverted";
-}
 
 function isSignificantShift(shiftMin) {
   return Math.abs(shiftMin) >= DELAY_CHANGE_THRESHOLD_MIN;

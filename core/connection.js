@@ -1,5 +1,5 @@
 import { getCumulativePercent } from "./delayCurve.js";
-import { getDepartureTime } from "./status.js";
+import { getDepartureTime, isDisrupted } from "./status.js";
 import { getMinutesBetween } from "./time.js";
 
 export const MAX_LAYOVER_MIN = 8 * 60;
@@ -26,10 +26,6 @@ function getScheduledLayoverMin(arriving, departing) {
 
 function getExpectedDeparture({ snapshot, ops }) {
   return snapshot.actDep ?? ops?.predictedDep ?? getDepartureTime(snapshot);
-}
-
-function isDisrupted({ snapshot }) {
-  return snapshot.status === "cancelled" || snapshot.status === "diverted";
 }
 
 function getArrivalProbability({ snapshot, prediction }, maxDelayMin) {

@@ -50,3 +50,12 @@ export function getCurrentDelayMin({ status, depDelayMin, arrDelayMin }) {
   if (status === "landed" || status === "arrived") return arrDelayMin;
   return hasDeparted(status) ? (arrDelayMin ?? depDelayMin) : depDelayMin;
 }
+
+export function isRunningLate(flightState) {
+  return flightState.status === "delayed" || isLate(getCurrentDelayMin(flightState));
+}
+
+/** Returns whether a report's flight will not reach its destination as planned. */
+export function isDisrupted({ snapshot }) {
+  return snapshot.status === "cancelled" || snapshot.status === "diverted";
+}

@@ -13,7 +13,7 @@ import {
 } from "./commandLine.js";
 import { formatTable } from "./evaluation/formatTable.js";
 import { isInDateRange } from "./evaluation/replayForecasts.js";
-import { getArrivalDelayMin } from "./history/outcomes.js";
+import { getArrivalDelayMin, MIN_PLANNED_TURN_MIN } from "./history/outcomes.js";
 import { InputError } from "./inputError.js";
 import { createReplay } from "./replay/createReplay.js";
 
@@ -22,8 +22,6 @@ const FIRST_CHECK_LEAD_MS = 360 * MS_PER_MINUTE;
 const CHECK_INTERVAL_MS = 30 * MS_PER_MINUTE;
 const DISRUPTED_DELAY_MIN = 180;
 const COMPARISON_DELAY_MIN = 60;
-// A shorter planned turn results from a later aircraft swap, so it reveals the future.
-const MIN_PLANNED_TURN_MIN = 20;
 
 function checkFlight(replay, flight, now) {
   const facts = replay.getFacts(flight, now);

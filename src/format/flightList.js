@@ -1,6 +1,6 @@
 import { formatFlightCode } from "@chocks/core/flightCode";
 import { isPredictionOutdated } from "@chocks/core/prediction";
-import { getArrivalTime, getDepartureTime, hasDeparted } from "@chocks/core/status";
+import { getArrivalTime, getDepartureTime, hasDeparted, isRunningLate } from "@chocks/core/status";
 
 import { formatRelativeDate, getDeviceDate } from "./dates";
 import { describeDiversion, formatCityPair } from "./route";
@@ -8,7 +8,6 @@ import {
   describeLateness,
   describeStatus,
   isOutcomeUnknown,
-  isRunningLate,
   isUnannouncedDelayLikely,
 } from "./status";
 import { OUTDATED_LABEL } from "./text";

@@ -1,5 +1,5 @@
 import { formatDuration, formatShortDuration } from "@chocks/core/duration";
-import { getCurrentDelayMin, getStatusLabel, isLate } from "@chocks/core/status";
+import { getCurrentDelayMin, getStatusLabel, isLate, isRunningLate } from "@chocks/core/status";
 
 import { UNKNOWN } from "./text";
 
@@ -24,10 +24,6 @@ export function isOutcomeUnknown({ status }, { isCompleted }) {
 export function describeStatus(flightState, { isCompleted = false } = {}) {
   if (isOutcomeUnknown(flightState, { isCompleted })) return { label: "Completed", tone: "muted" };
   return { label: getStatusLabel(flightState), tone: getStatusTone(flightState) };
-}
-
-export function isRunningLate(flightState) {
-  return flightState.status === "delayed" || isLate(getCurrentDelayMin(flightState));
 }
 
 export function getProbabilityTone(percent) {

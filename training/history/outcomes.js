@@ -1,6 +1,6 @@
 import { getElapsedMin } from "@chocks/server/forecast/flightTraits";
 
-const MIN_PLANNED_TURN_MIN = 20;
+export const MIN_PLANNED_TURN_MIN = 20;
 
 export function getDepartureDelayMin({ schedDep, actDep }) {
   return getElapsedMin(schedDep, actDep);

@@ -1,9 +1,7 @@
-import { MS_PER_HOUR } from "@chocks/core/time";
+import { OBSERVATION_MAX_AGE_MS } from "@chocks/server/weather/selectConditions";
 import { bisector, group, sort } from "d3-array";
 
 import { viewFlight } from "./viewFlight.js";
-
-const OBSERVATION_MAX_AGE_MS = 2 * MS_PER_HOUR;
 
 const departureBisector = bisector((flight) => flight.schedDep);
 const arrivalBisector = bisector((flight) => flight.schedArr);

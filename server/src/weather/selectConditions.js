@@ -2,7 +2,7 @@ import { MS_PER_HOUR } from "@chocks/core/time";
 
 import { rateConditions } from "./rateConditions.js";
 
-const OBSERVATION_MAX_AGE_MS = 2 * MS_PER_HOUR;
+export const OBSERVATION_MAX_AGE_MS = 2 * MS_PER_HOUR;
 // How far ahead an observation outranks the forecast, and how far ahead it applies at all.
 const OBSERVATION_PREFERRED_LEAD_MS = MS_PER_HOUR;
 const OBSERVATION_MAX_LEAD_MS = 3 * MS_PER_HOUR;

@@ -1,9 +1,7 @@
-import { MS_PER_HOUR } from "@chocks/core/time";
-
 import { ICING_LEVELS, PRECIP_LEVELS } from "../../weather/classifyConditions.js";
 import { rateConditions } from "../../weather/rateConditions.js";
+import { OBSERVATION_MAX_AGE_MS } from "../../weather/selectConditions.js";
 
-const OBSERVATION_MAX_AGE_MS = 2 * MS_PER_HOUR;
 // Beyond each of these values, conditions no longer affect flights.
 const UNRESTRICTED_VISIBILITY_M = 9600;
 const UNRESTRICTED_CEILING_FT = 15_000;

@@ -1,4 +1,4 @@
-import { getCurrentDelayMin, hasDeparted, isLate } from "@chocks/core/status";
+import { getCurrentDelayMin, hasDeparted, isLate, isRunningLate } from "@chocks/core/status";
 
 import { getExpectedDelayMin } from "../situation.js";
 import { extractQuantities, normalizeNumbers } from "./quantities.js";
@@ -11,10 +11,6 @@ const INBOUND_CLAUSE_PATTERN = /\b(aircraft|plane|inbound|incoming)\b/;
 const ADVERB_PATTERN = / (now|currently|still|already|just|safely|right|slightly|officially)\b/g;
 // Opens a statement about the arrival: "will reach Denver about 35", "landed in Denver".
 const ARRIVAL_SOURCE = String.raw`((\b(will|should|likely|expect|expected)|'ll)( to)? (arrive|land|reach|be)|\b(arrived|landed|reached))( \S+){0,7}`;
-
-function isRunningLate(leg) {
-  return leg.status === "delayed" || isLate(getCurrentDelayMin(leg));
-}
 
 function isOperating({ status }) {
   return status !== "cancelled" && status !== "diverted";
