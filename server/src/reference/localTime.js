@@ -2,17 +2,34 @@ import { formatIsoTime, MS_PER_DAY, MS_PER_MINUTE } from "@chocks/core/time";
 import { tzOffset } from "@date-fns/tz";
 import { LRUCache } from "lru-cache";
 
-// Offsets change only on a UTC quarter hour, and an Intl lookup costs more than a whole forecast.
-const OFFSET_INTERVAL_MS = 15 * MS_PER_MINUTE;
-const offsetCache = new LRUCache({
-  max: 50_000,
-  memoMethod: (_key, _staleValue, { context }) =>
-    tzOffset(context.timeZone, new Date(context.epochMs)),
+// An offset changes only on a UTC quarter hour, and at most once a day.
+const QUARTER_HOURS_PER_DAY = 96;
+const MS_PER_QUARTER_HOUR = MS_PER_DAY / QUARTER_HOURS_PER_DAY;
+const CACHED_DAY_COUNT = 400;
+
+/** Returns the offset in each quarter hour of a UTC day, or one offset if it is constant. */
+function listDayOffsets(epochDay, timeZone) {
+  const getOffset = (quarterHour) =>
+    tzOffset(timeZone, new Date(epochDay * MS_PER_DAY + quarterHour * MS_PER_QUARTER_HOUR));
+  const firstOffset = getOffset(0);
+  if (firstOffset === getOffset(QUARTER_HOURS_PER_DAY)) return [firstOffset];
+  return Array.from({ length: QUARTER_HOURS_PER_DAY }, (_, quarterHour) => getOffset(quarterHour));
+}
+
+// A report needs dozens of offsets, and Intl lookups would dominate its cost.
+const dayCachesByZone = new LRUCache({
+  max: 1000,
+  memoMethod: (timeZone) =>
+    new LRUCache({
+      max: CACHED_DAY_COUNT,
+      memoMethod: (epochDay) => listDayOffsets(epochDay, timeZone),
+    }),
 });
 
 export function getZoneOffsetMin(epochMs, timeZone) {
-  const key = `${Math.floor(epochMs / OFFSET_INTERVAL_MS)}${timeZone}`;
-  return offsetCache.memo(key, { context: { epochMs, timeZone } });
+  const offsets = dayCachesByZone.memo(timeZone).memo(Math.floor(epochMs / MS_PER_DAY));
+  if (offsets.length === 1) return offsets[0];
+  return offsets[Math.floor((epochMs % MS_PER_DAY) / MS_PER_QUARTER_HOUR)];
 }
 
 /** Formats `epochMs` as an ISO datetime with the offset of `timeZone`. Null stays null. */
