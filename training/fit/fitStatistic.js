@@ -1,11 +1,12 @@
 // A required term is not shrunk, but a year with few flights still weighs less than other years.
 const REQUIRED_TERM_PRIOR_COUNT = 15;
 const REQUIRED_TERM_MIN_COUNT = 3;
-// Rows below this reliability would enlarge the model file and change no forecast.
+// Rows and values below these would enlarge the model file and change no forecast.
 const MIN_RELIABILITY = 0.04;
+const MIN_MAGNITUDE = 0.001;
 
 function roundSignificant(value, digitCount) {
-  return Number(value.toPrecision(digitCount));
+  return Math.abs(value) < MIN_MAGNITUDE ? 0 : Number(value.toPrecision(digitCount));
 }
 
 /** Fits one term on one year's samples, appends its rows to `table` and updates the residuals. */

@@ -9,7 +9,7 @@ import {
 } from "@chocks/server/forecast/statistics/definitions";
 import { getSeasonalWindMin } from "@chocks/server/forecast/statistics/seasonalWind";
 import { getMinTurnMin } from "@chocks/server/operations/minimumTurn";
-import { group, mean, rollup, sum } from "d3-array";
+import { count, group, mean, rollup, sum, transpose } from "d3-array";
 
 import { forEachTurn, getArrivalDelayMin, getDepartureDelayMin } from "../history/outcomes.js";
 import { createTables, fitStatisticYear } from "./fitStatistic.js";
@@ -68,17 +68,25 @@ function fitFlightYear(flights, aircraftByRegistration, tables) {
     (dailyFlights) => mean(dailyFlights, (flight) => isLate(getArrivalDelayMin(flight))),
     (flight) => flight.serviceDate,
   );
-  const contexts = flights.map((flight) => ({
-    keys: getCachedFlightKeys(flight),
-    turn: turnsByFlight.get(flight),
-    dailyLateShare: lateShareByDate.get(flight.serviceDate),
-  }));
-  for (const [name, getValue] of Object.entries(VALUE_GETTERS)) {
-    const samples = contexts
-      .map((context, index) => ({ keys: context.keys, value: getValue(flights[index], context) }))
-      .filter(({ value }) => value !== null);
+  const measureFlight = (flight) => {
+    const context = {
+      turn: turnsByFlight.get(flight),
+      dailyLateShare: lateShareByDate.get(flight.serviceDate),
+    };
+    return Object.values(VALUE_GETTERS).map((getValue) => getValue(flight, context));
+  };
+  // Flights with the same keys are fitted as one weighted sample, which gives the same tables.
+  const samplesByKeys = Array.from(group(flights, getCachedFlightKeys), ([keys, keyFlights]) =>
+    transpose(keyFlights.map(measureFlight)).map((values) => ({
+      keys,
+      value: mean(values),
+      weight: count(values),
+    })),
+  );
+  Object.keys(VALUE_GETTERS).forEach((name, index) => {
+    const samples = samplesByKeys.map((row) => row[index]).filter(({ weight }) => weight > 0);
     fitStatisticYear(samples, FLIGHT_STATISTICS[name], tables[name]);
-  }
+  });
 }
 
 function fitMonthlyYear(rows, tables) {
