@@ -36,7 +36,7 @@ export function reportAccuracy(scoredForecasts, model) {
     if (forecasts.length === 0) return [];
     const baselineOutcomes = forecasts.map((forecast) => ({
       ...convertToOutcome(forecast),
-      probability: 1 - predictHistoryLateShare(model.historyBaseline, forecast.flight),
+      probability: 1 - predictHistoryLateShare(model.historyBaseline, forecast),
     }));
     return {
       Horizon: horizon.name,

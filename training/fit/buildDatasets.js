@@ -1,26 +1,39 @@
-import { LATE_THRESHOLD_MIN } from "@chocks/core/status";
+import { isLate, LATE_THRESHOLD_MIN } from "@chocks/core/status";
 import { getBaseline, getBaselineLogit } from "@chocks/server/forecast/distribution/baseline";
+import {
+  getConditionalBaselineLogit,
+  isInOverdueTail,
+  OVERDUE_TAIL_ENSEMBLE,
+} from "@chocks/server/forecast/distribution/overdueTail";
 import { getCurveThresholdMin } from "@chocks/server/forecast/distribution/skewedCurve";
-import { applyThreshold, encodeFeatures, FEATURES } from "@chocks/server/forecast/features";
+import { applyThreshold, encodeFeatures } from "@chocks/server/forecast/features";
 import { readInputs } from "@chocks/server/forecast/inputs/readInputs";
-import { range, rollups } from "d3-array";
+import { range, rollup } from "d3-array";
 import { randomLcg } from "d3-random";
 
 import { getArrivalDelayMin } from "../history/outcomes.js";
 import { BLANKERS_BY_INPUT } from "../replay/blankInputs.js";
 import { createReplay } from "../replay/createReplay.js";
-import { drawSamples, drawUniform } from "./drawSamples.js";
+import { appendRow, createDataset, trimDataset } from "./dataset.js";
+import { drawSamples } from "./drawSamples.js";
 import { measureSeasonAnomalies } from "./seasonAnomalies.js";
 
-const THRESHOLD_LOGIT_RANGE = [-3.6, 2.8];
+const THRESHOLD_LOGIT_RANGE = [-4.2, 2.8];
 const PROGRESS_INTERVAL_SAMPLES = 500_000;
 
-function createDataset(rowCapacity) {
+/** Returns an empty dataset for each ensemble, large enough for the rows of `samples`. */
+function createDatasets(samples, { randomThresholdCounts }) {
+  const sampleCounts = rollup(
+    samples,
+    ({ length }) => length,
+    ({ stage }) => stage,
+  );
+  const createStageDataset = (stage) =>
+    createDataset((sampleCounts.get(stage) ?? 0) * (1 + randomThresholdCounts[stage]));
+  const stages = Object.keys(randomThresholdCounts);
   return {
-    rowCount: 0,
-    matrix: new Float32Array(rowCapacity * FEATURES.length),
-    labels: new Float32Array(rowCapacity),
-    initialScores: new Float64Array(rowCapacity),
+    ...Object.fromEntries(stages.map((stage) => [stage, createStageDataset(stage)])),
+    [OVERDUE_TAIL_ENSEMBLE]: createStageDataset("overdue"),
   };
 }
 
@@ -31,41 +44,43 @@ function blankAtRandom(facts, blankingRates, random) {
   );
 }
 
-function appendRows(dataset, { inputs, arrivalDelayMin, randomThresholdCount }, random) {
+/** Draws one threshold from each of `count` equal parts of THRESHOLD_LOGIT_RANGE. */
+function drawThresholds(baseline, count, random) {
+  const [minLogit, maxLogit] = THRESHOLD_LOGIT_RANGE;
+  return range(count).map((index) => {
+    const logit = minLogit + ((index + random()) / count) * (maxLogit - minLogit);
+    return Math.round(getCurveThresholdMin(baseline, logit));
+  });
+}
+
+function appendRows(datasets, { stage, inputs, arrivalDelayMin, randomThresholdCount }, random) {
   const values = encodeFeatures(inputs);
   const baseline = getBaseline(inputs);
-  const randomThresholds = range(randomThresholdCount).map(() =>
-    Math.round(getCurveThresholdMin(baseline, drawUniform(THRESHOLD_LOGIT_RANGE, random))),
-  );
+  const randomThresholds = drawThresholds(baseline, randomThresholdCount, random);
   for (const thresholdMin of [LATE_THRESHOLD_MIN, ...randomThresholds]) {
-    const rowIndex = dataset.rowCount;
-    dataset.matrix.set(applyThreshold(values, thresholdMin), rowIndex * FEATURES.length);
-    dataset.labels[rowIndex] = Number(arrivalDelayMin >= thresholdMin);
-    dataset.initialScores[rowIndex] = getBaselineLogit(baseline, thresholdMin);
-    dataset.rowCount += 1;
+    const row = {
+      features: applyThreshold(values, thresholdMin),
+      label: Number(arrivalDelayMin >= thresholdMin),
+    };
+    if (!isInOverdueTail(stage, thresholdMin)) {
+      appendRow(datasets[stage], row, getBaselineLogit(baseline, thresholdMin));
+    } else if (isLate(arrivalDelayMin)) {
+      const initialScore = getConditionalBaselineLogit(baseline, thresholdMin);
+      appendRow(datasets[OVERDUE_TAIL_ENSEMBLE], row, initialScore);
+    }
   }
 }
 
 /**
- * Replays `flights` at random instants and returns `{ rowCount, matrix, labels, initialScores }` for
- * each stage that occurs. Each row asks whether the arrival delay reached one threshold.
+ * Replays `flights` at random instants and returns a dataset for each ensemble. Each row asks
+ * whether the arrival delay reached one threshold.
  */
 export function buildDatasets({ flights, history, statistics, settings, onProgress }) {
   const random = randomLcg(settings.seed);
   const replay = createReplay(history);
   const anomaliesByDate = measureSeasonAnomalies({ flights, history, statistics });
   const samples = drawSamples({ flights, history, settings }, random);
-  const sampleCounts = rollups(
-    samples,
-    ({ length }) => length,
-    ({ stage }) => stage,
-  );
-  const datasets = {};
-  for (const [stage, sampleCount] of sampleCounts) {
-    datasets[stage] = createDataset(
-      sampleCount * (1 + settings.stages[stage].randomThresholdCount),
-    );
-  }
+  const datasets = createDatasets(samples, settings);
 
   samples.forEach(({ flight, now, stage }, index) => {
     if (index % PROGRESS_INTERVAL_SAMPLES === 0)
@@ -74,9 +89,11 @@ export function buildDatasets({ flights, history, statistics, settings, onProgre
     const hasInbound = !history.oneAirportArrivals.has(flight);
     const inputs = readInputs(hasInbound ? facts : BLANKERS_BY_INPUT.rotation(facts), statistics);
     inputs.schedule.seasonLogit += anomaliesByDate.get(flight.serviceDate) ?? 0;
-    const { randomThresholdCount } = settings.stages[stage];
+    const randomThresholdCount = settings.randomThresholdCounts[stage];
     const arrivalDelayMin = getArrivalDelayMin(flight);
-    appendRows(datasets[stage], { inputs, arrivalDelayMin, randomThresholdCount }, random);
+    appendRows(datasets, { stage, inputs, arrivalDelayMin, randomThresholdCount }, random);
   });
-  return datasets;
+  return Object.fromEntries(
+    Object.entries(datasets).map(([name, dataset]) => [name, trimDataset(dataset)]),
+  );
 }

@@ -34,9 +34,27 @@ test("a label says whether the arrival delay reached the row's threshold", async
   assert.deepEqual(dataset.labels, expectedLabels);
 });
 
-test("the rows cover every stage of a flight", async () => {
-  const { datasets, settings } = await prepareTraining();
-  assert.deepEqual(new Set(Object.keys(datasets)), new Set(Object.keys(settings.stages)));
+const LATE_FLIGHT_TIMES = { DepTime: "0940", WheelsOff: "0955", WheelsOn: "1108", ArrTime: "1145" };
+
+test("a late flight gives rows for every ensemble", async () => {
+  const { datasets, settings } = await prepareTraining({ rowOverrides: LATE_FLIGHT_TIMES });
+  const emptyNames = Object.keys(settings.ensembles).filter(
+    (name) => datasets[name].rowCount === 0,
+  );
+  assert.deepEqual(emptyNames, []);
+});
+
+test("an overdue flight's thresholds are divided at the late threshold", async () => {
+  const { datasets } = await prepareTraining({ rowOverrides: LATE_FLIGHT_TIMES });
+  assert.equal(Math.max(...getColumn(datasets.overdue, "threshold")), 15);
+  assert.ok(Math.min(...getColumn(datasets.overdueTail, "threshold")) > 15);
+});
+
+test("an overdue flight that arrived on time gives no rows for the tail", async () => {
+  const rowOverrides = { DepTime: "0945", WheelsOff: "0955" };
+  const { overdue, overdueTail } = (await prepareTraining({ rowOverrides })).datasets;
+  assert.ok(overdue.rowCount > 0);
+  assert.equal(overdueTail.rowCount, 0);
 });
 
 const version = computeModelVersion(await prepareTraining());

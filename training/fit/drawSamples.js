@@ -1,11 +1,22 @@
-import { MS_PER_MINUTE } from "@chocks/core/time";
+import { MS_PER_DAY, MS_PER_MINUTE } from "@chocks/core/time";
+import { MEASUREMENT_INTERVAL_MS } from "@chocks/server/forecast/congestion";
 import { getServiceYear } from "@chocks/server/forecast/flightTraits";
 import { getStage } from "@chocks/server/forecast/inputs/progressInputs";
 import { max, rollup } from "d3-array";
 
 import { viewFlight } from "../replay/viewFlight.js";
 
-export function drawUniform([minimum, maximum], random) {
+// Measuring a board is the costliest step of a replay, and one measurement serves a quarter hour.
+// So instants come from one quarter hour in this many, and are drawn this many times as often.
+const QUARTER_HOUR_STRIDE = 3;
+
+function isInSampledQuarterHour(time) {
+  // Adding the day rotates the sampled clock times.
+  const index = Math.floor(time / MEASUREMENT_INTERVAL_MS) + Math.floor(time / MS_PER_DAY);
+  return index % QUARTER_HOUR_STRIDE === 0;
+}
+
+function drawUniform([minimum, maximum], random) {
   return minimum + random() * (maximum - minimum);
 }
 
@@ -29,22 +40,23 @@ function createRateGetter({ flights, history, settings }) {
 }
 
 /**
- * Returns `{ flight, now, stage }` for random instants of `training.flights`, in schedule order.
+ * Returns `{ flight, now, stage }` for random instants of `training.flights`. They are sorted by
+ * `now`, so that consecutive samples read the same boards.
  */
 export function drawSamples(training, random) {
   const getRate = createRateGetter(training);
   const samples = [];
   for (const flight of training.flights) {
-    const rate = getRate(flight);
+    const rate = QUARTER_HOUR_STRIDE * getRate(flight);
     for (const { drawsPerFlight, anchor, offsetsMin, endsAt } of training.settings
       .samplingWindows) {
       const drawCount = flight[anchor] === null ? 0 : Math.floor(rate * drawsPerFlight + random());
       for (let drawIndex = 0; drawIndex < drawCount; drawIndex += 1) {
         const now = flight[anchor] + Math.floor(drawUniform(offsetsMin, random)) * MS_PER_MINUTE;
-        if (now >= flight[endsAt]) continue;
+        if (now >= flight[endsAt] || !isInSampledQuarterHour(now)) continue;
         samples.push({ flight, now, stage: getStage(viewFlight(flight, now), now) });
       }
     }
   }
-  return samples;
+  return samples.sort((left, right) => left.now - right.now);
 }

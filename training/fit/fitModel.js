@@ -22,23 +22,33 @@ export function computeModelVersion({ flights, datasets, settings }) {
   return `${flights.at(-1).serviceDate}.${hash.digest("hex").slice(0, 10)}`;
 }
 
-/** A stage that the history lacks, such as `landed` without wheels-on times, gets no trees. */
-function fitStage(stage, { datasets, settings, lightGbm, onProgress }) {
-  if (datasets[stage] === undefined) return [];
-  const { treeCount, leafCount, freeFeatures } = settings.stages[stage];
-  const constraints = FEATURES.map(({ name, constraint }) =>
-    freeFeatures.some((prefix) => name.startsWith(prefix)) ? 0 : constraint,
-  );
+/** Returns one value per feature, as LightGBM takes it, with 0 for the names that match `prefixes`. */
+function formatFeatureValues(getValue, prefixes) {
+  const isMatched = ({ name }) => prefixes.some((prefix) => name.startsWith(prefix));
+  return FEATURES.map((feature) => (isMatched(feature) ? 0 : getValue(feature))).join(",");
+}
+
+/** An ensemble with no rows, such as `landed` without wheels-on times, gets no trees. */
+function fitEnsemble(name, { datasets, settings, lightGbm, onProgress }) {
+  const dataset = datasets[name];
+  if (dataset.rowCount === 0) return [];
+  const {
+    treeCount,
+    parameters,
+    freeFeatures = [],
+    ignoredFeatures = [],
+  } = settings.ensembles[name];
   return trainTrees(lightGbm, {
-    dataset: datasets[stage],
+    dataset,
     treeCount,
     parameters: {
       ...settings.boosterParameters,
+      ...parameters,
       seed: settings.seed,
-      num_leaves: leafCount,
-      monotone_constraints: constraints.join(","),
+      monotone_constraints: formatFeatureValues(({ constraint }) => constraint, freeFeatures),
+      feature_contri: formatFeatureValues(() => 1, ignoredFeatures),
     },
-    onProgress: (message) => onProgress(`${message} (${stage})`),
+    onProgress: (message) => onProgress(`${message} (${name}, ${dataset.rowCount} rows)`),
   });
 }
 
@@ -48,15 +58,15 @@ export function fitModel({ flights, history, monthlyRows, settings, lightGbm, on
   const tables = fitStatistics({ flights, aircraft: history.aircraft, monthlyRows });
   const statistics = createStatistics(tables, { isTraining: true });
   const datasets = buildDatasets({ flights, history, statistics, settings, onProgress });
-  const treesByStage = {};
-  for (const stage of Object.keys(settings.stages)) {
-    const roots = fitStage(stage, { datasets, settings, lightGbm, onProgress });
-    treesByStage[stage] = flattenTrees(roots);
+  const treesByEnsemble = {};
+  for (const name of Object.keys(settings.ensembles)) {
+    const roots = fitEnsemble(name, { datasets, settings, lightGbm, onProgress });
+    treesByEnsemble[name] = flattenTrees(roots);
   }
   return {
     version: computeModelVersion({ flights, datasets, settings }),
     featureNames: FEATURES.map(({ name }) => name),
-    treesByStage,
+    treesByEnsemble,
     tables,
     historyBaseline: fitHistoryBaseline(flights),
   };

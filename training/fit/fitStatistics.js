@@ -2,24 +2,28 @@ import { isLate } from "@chocks/core/status";
 import { getElapsedMin } from "@chocks/server/forecast/flightTraits";
 import { TYPICAL_OVERRUN_MIN } from "@chocks/server/forecast/inputs/usualTimes";
 import { clamp } from "@chocks/server/forecast/math";
-import {
-  FLIGHT_STATISTICS,
-  getMonthlyKeys,
-  MONTHLY_STATISTICS,
-} from "@chocks/server/forecast/statistics/definitions";
-import { getSeasonalWindMin } from "@chocks/server/forecast/statistics/seasonalWind";
+import { FLIGHT_STATISTICS } from "@chocks/server/forecast/statistics/definitions";
+import { getSeasonalBlockMin } from "@chocks/server/forecast/statistics/seasonalBlockTime";
 import { getMinTurnMin } from "@chocks/server/operations/minimumTurn";
-import { count, group, mean, rollup, sum, transpose } from "d3-array";
+import { count, group, mean, rollup, transpose } from "d3-array";
 
 import { forEachTurn, getArrivalDelayMin, getDepartureDelayMin } from "../history/outcomes.js";
+import { fitMonthlyStatistics } from "./fitMonthlyStatistics.js";
 import { createTables, fitStatisticYear } from "./fitStatistic.js";
 import { getCachedFlightKeys } from "./flightKeys.js";
 
-// Traffic was far below normal from March 2020 to May 2021.
-const PANDEMIC_MONTHS = { first: 2020 * 12 + 3, last: 2021 * 12 + 5 };
 // A turn is hurried when it starts with at most this slack, and relaxed from the second value.
 const HURRIED_TURN_MAX_SLACK_MIN = 0;
 const RELAXED_TURN_MIN_SLACK_MIN = 20;
+// An overdue flight left more than 15 minutes late. Its wait is counted from 10 minutes late.
+const OVERDUE_WAIT = { minDelayMin: 15, startMin: 10, typicalMin: 33 };
+
+/** Returns the logarithm of an overdue flight's wait relative to the typical one, or null. */
+function getLogOverdueWait(flight) {
+  const { minDelayMin, startMin, typicalMin } = OVERDUE_WAIT;
+  const delayMin = getDepartureDelayMin(flight);
+  return delayMin > minDelayMin ? Math.log((delayMin - startMin) / typicalMin) : null;
+}
 
 function getOverrunMin(flight) {
   return clamp(getArrivalDelayMin(flight) - getDepartureDelayMin(flight), -60, 25);
@@ -31,7 +35,7 @@ const VALUE_GETTERS = {
   blockMin: (flight) =>
     getElapsedMin(flight.schedDep, flight.schedArr) +
     getOverrunMin(flight) -
-    getSeasonalWindMin(flight),
+    getSeasonalBlockMin(flight),
   blockOverrunMin: (flight) => getOverrunMin(flight) - TYPICAL_OVERRUN_MIN,
   taxiOutMin: ({ actDep, actTakeoff }) =>
     actTakeoff === null ? null : Math.min(getElapsedMin(actDep, actTakeoff), 50),
@@ -43,6 +47,7 @@ const VALUE_GETTERS = {
     turn?.slackMin >= RELAXED_TURN_MIN_SLACK_MIN
       ? clamp(getDepartureDelayMin(flight), -10, 30)
       : null,
+  logOverdueWait: getLogOverdueWait,
   excessLateShare: (flight, { dailyLateShare }) =>
     Number(isLate(getArrivalDelayMin(flight))) - dailyLateShare,
 };
@@ -89,44 +94,12 @@ function fitFlightYear(flights, aircraftByRegistration, tables) {
   });
 }
 
-function fitMonthlyYear(rows, tables) {
-  const lateShareByMonth = rollup(
-    rows,
-    (monthRows) =>
-      sum(monthRows, (row) => row.lateCount) / sum(monthRows, (row) => row.arrivedCount),
-    (row) => row.month,
-  );
-  const valueGetters = {
-    nationalLateShare: (row) => lateShareByMonth.get(row.month),
-    relativeLateShare: (row) =>
-      row.lateCount / row.arrivedCount / lateShareByMonth.get(row.month) - 1,
-  };
-  const usableRows = rows.filter((row) => lateShareByMonth.get(row.month) > 0);
-  for (const [name, getValue] of Object.entries(valueGetters)) {
-    const samples = usableRows.map((row) => ({
-      keys: getMonthlyKeys(row),
-      value: getValue(row),
-      weight: row.arrivedCount,
-    }));
-    fitStatisticYear(samples, MONTHLY_STATISTICS[name], tables[name]);
-  }
-}
-
-function isRepresentative({ year, month, arrivedCount }) {
-  const monthNumber = year * 12 + month;
-  const isPandemic = monthNumber >= PANDEMIC_MONTHS.first && monthNumber <= PANDEMIC_MONTHS.last;
-  return arrivedCount > 0 && !isPandemic;
-}
-
 /** Returns the tables for `createStatistics`. `flights` all arrived, and are in schedule order. */
 export function fitStatistics({ flights, aircraft, monthlyRows }) {
-  const tables = createTables({ ...MONTHLY_STATISTICS, ...FLIGHT_STATISTICS });
+  const tables = createTables(FLIGHT_STATISTICS);
   const aircraftByRegistration = new Map(aircraft.map((record) => [record.registration, record]));
   for (const yearFlights of group(flights, (flight) => flight.serviceDate.slice(0, 4)).values()) {
     fitFlightYear(yearFlights, aircraftByRegistration, tables);
   }
-  for (const yearRows of group(monthlyRows.filter(isRepresentative), (row) => row.year).values()) {
-    fitMonthlyYear(yearRows, tables);
-  }
-  return tables;
+  return { ...fitMonthlyStatistics(monthlyRows), ...tables };
 }

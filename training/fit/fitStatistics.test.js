@@ -8,7 +8,14 @@ import { buildNetworkDayRows, readRows } from "../testing/historyFiles.js";
 import { fitStatistics } from "./fitStatistics.js";
 
 const { flights } = await readRows(buildNetworkDayRows(12));
-const januaryRow = { month: 1, carrierCode: "UA", airportIata: "BOS", arrivedCount: 1000 };
+const januaryRow = {
+  month: 1,
+  carrierCode: "UA",
+  airportIata: "BOS",
+  arrivedCount: 1000,
+  airspaceLateCount: null,
+  lateTotalMin: null,
+};
 const monthlyRows = [
   { ...januaryRow, year: 2023, lateCount: 250 },
   { ...januaryRow, year: 2024, lateCount: 900 },
@@ -25,7 +32,7 @@ test("a route that is not in the history has no usual block time", () => {
 });
 
 test("the monthly table is not used for the year being forecast", () => {
-  assert.equal(createStatistics(tables).getUsualValues(flights[0]).nationalLateShare, 0.25);
+  assert.equal(createStatistics(tables).getUsualValues(flights[0]).origin.nationalLateShare, 0.25);
 });
 
 test("in training a flight's usual values exclude its own year", () => {

@@ -60,9 +60,7 @@ function dumpTrees(lightGbm, booster) {
   return dump.tree_info.map((tree) => tree.tree_structure);
 }
 
-/**
- * Trains on a dataset from `buildDataset`, and returns the root of each tree in LightGBM's JSON.
- */
+/** Trains on `dataset`, and returns the root of each tree in LightGBM's JSON. */
 export function trainTrees(lightGbm, { dataset, parameters, treeCount, onProgress }) {
   const { rowCount, matrix, labels, initialScores } = dataset;
   const parameterText = Object.entries(parameters)

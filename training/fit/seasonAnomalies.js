@@ -24,7 +24,7 @@ export function measureSeasonAnomalies({ flights, history, statistics }) {
   const anomaliesByDate = new Map();
   for (const monthFlights of group(arrivals, (flight) => flight.serviceDate.slice(0, 7)).values()) {
     const lateShare = mean(monthFlights, (flight) => Number(isLate(getArrivalDelayMin(flight))));
-    const { nationalLateShare } = statistics.getUsualValues(monthFlights[0]);
+    const { nationalLateShare } = statistics.getUsualValues(monthFlights[0]).origin;
     const anomaly = convertToLogit(lateShare) - convertToLogit(nationalLateShare ?? lateShare);
     if (!Number.isFinite(anomaly)) continue;
     for (const flight of monthFlights) anomaliesByDate.set(flight.serviceDate, anomaly);

@@ -6,12 +6,13 @@ export const TRAINING_SETTINGS = {
   // `endsAt`. The offset is independent of what happens later, so the instant itself reveals
   // nothing.
   samplingWindows: [
-    { drawsPerFlight: 0.16, anchor: "schedDep", offsetsMin: [-4320, -1441], endsAt: "actDep" },
-    { drawsPerFlight: 0.04, anchor: "schedDep", offsetsMin: [-1440, -360], endsAt: "actDep" },
-    { drawsPerFlight: 0.28, anchor: "schedDep", offsetsMin: [-360, -150], endsAt: "actDep" },
-    { drawsPerFlight: 0.36, anchor: "schedDep", offsetsMin: [-150, 0], endsAt: "actDep" },
-    { drawsPerFlight: 0.7, anchor: "schedDep", offsetsMin: [0, 45], endsAt: "actDep" },
-    { drawsPerFlight: 0.5, anchor: "schedDep", offsetsMin: [45, 240], endsAt: "actDep" },
+    { drawsPerFlight: 0.18, anchor: "schedDep", offsetsMin: [-4320, -2881], endsAt: "actDep" },
+    { drawsPerFlight: 0.03, anchor: "schedDep", offsetsMin: [-2880, -1441], endsAt: "actDep" },
+    { drawsPerFlight: 0.03, anchor: "schedDep", offsetsMin: [-1440, -360], endsAt: "actDep" },
+    { drawsPerFlight: 0.2, anchor: "schedDep", offsetsMin: [-360, -150], endsAt: "actDep" },
+    { drawsPerFlight: 0.27, anchor: "schedDep", offsetsMin: [-150, 0], endsAt: "actDep" },
+    { drawsPerFlight: 1, anchor: "schedDep", offsetsMin: [0, 45], endsAt: "actDep" },
+    { drawsPerFlight: 0.7, anchor: "schedDep", offsetsMin: [45, 240], endsAt: "actDep" },
     { drawsPerFlight: 0.03, anchor: "actDep", offsetsMin: [0, 25], endsAt: "actArr" },
     { drawsPerFlight: 0.11, anchor: "actDep", offsetsMin: [25, 360], endsAt: "actArr" },
     { drawsPerFlight: 0.08, anchor: "actLanding", offsetsMin: [0, 20], endsAt: "actArr" },
@@ -39,32 +40,58 @@ export const TRAINING_SETTINGS = {
     learning_rate: 0.1,
     min_data_in_leaf: 400,
     lambda_l2: 50,
-    feature_fraction: 0.7,
+    feature_fraction: 0.4,
+    max_bin: 127,
     monotone_constraints_method: "intermediate",
     deterministic: true,
-    force_row_wise: true,
+    force_col_wise: true,
     num_threads: 2,
     verbosity: -1,
   },
-  // An instant gives one row for the late threshold and `randomThresholdCount` more.
-  // `freeFeatures` are the name prefixes of features whose monotone constraint is lifted.
-  stages: {
+  // An instant gives one row for the late threshold, and this many more at each stage.
+  randomThresholdCounts: { distant: 1, notDue: 1, overdue: 4, leftGate: 3, tookOff: 3, landed: 3 },
+  // Each list holds name prefixes. `freeFeatures` lose their monotone constraint.
+  ensembles: {
+    distant: {
+      treeCount: 200,
+      parameters: { num_leaves: 31, feature_fraction: 0.7 },
+      freeFeatures: ["progressMargin", "schedule."],
+      // With no live input, these identify the training months and do not carry over to others.
+      ignoredFeatures: [
+        "schedule.logOverdueWait",
+        "schedule.origin.carrierFlightCount",
+        "schedule.origin.relativeDelayLength",
+        "schedule.destination.carrierFlightCount",
+        "schedule.destination.relativeDelayLength",
+      ],
+    },
     notDue: {
-      treeCount: 360,
-      leafCount: 63,
-      randomThresholdCount: 1,
+      treeCount: 300,
+      parameters: { num_leaves: 63, learning_rate: 0.12 },
       freeFeatures: ["progressMargin"],
     },
     overdue: {
-      treeCount: 300,
-      leafCount: 47,
-      randomThresholdCount: 2,
-      // A flight that is overdue on a calm day more often has a fault of its own, which lasts
-      // longer.
+      treeCount: 250,
+      parameters: { num_leaves: 31 },
+      // A flight that is overdue on a calm day more often has a fault of its own.
       freeFeatures: ["progressMargin", "schedule.", "congestion."],
     },
-    leftGate: { treeCount: 120, leafCount: 31, randomThresholdCount: 3, freeFeatures: [] },
-    tookOff: { treeCount: 120, leafCount: 31, randomThresholdCount: 3, freeFeatures: [] },
-    landed: { treeCount: 100, leafCount: 15, randomThresholdCount: 3, freeFeatures: [] },
+    overdueTail: {
+      treeCount: 300,
+      parameters: { num_leaves: 47, learning_rate: 0.075 },
+      freeFeatures: [
+        "projectedMargin",
+        "progressMargin",
+        "rotation",
+        "readyDelayMin",
+        "unexplainedWaitMin",
+        "missingInbound.",
+        "schedule.",
+        "congestion.",
+      ],
+    },
+    leftGate: { treeCount: 120, parameters: { num_leaves: 31 } },
+    tookOff: { treeCount: 120, parameters: { num_leaves: 31 } },
+    landed: { treeCount: 100, parameters: { num_leaves: 15 } },
   },
 };

@@ -13,6 +13,8 @@ function parseRow(row) {
     arrivedCount: requireNumber(row, "arr_flights") - notArrivedCount,
     // BTS leaves this column empty when no flight arrived.
     lateCount: parseNumber(row, "arr_del15") ?? 0,
+    airspaceLateCount: parseNumber(row, "nas_ct"),
+    lateTotalMin: parseNumber(row, "arr_delay"),
   };
 }
 
@@ -27,5 +29,6 @@ export const monthlyFormat = {
     "arr_cancelled",
     "arr_diverted",
   ],
+  optionalColumns: ["nas_ct", "arr_delay"],
   parseRow,
 };

@@ -90,10 +90,13 @@ export function createAircraftRequest({ flights }, { registration }) {
   return { ...request, graceMs: MS_PER_DAY, maxRetryDelayMs: LOW_PRIORITY_MAX_RETRY_DELAY_MS };
 }
 
-/** Only the measurement is cached: a board has hundreds of flights. */
+/**
+ * Only the measurement is cached: a board has hundreds of flights. The key names the measurement's
+ * format, so that a release never reads another release's format.
+ */
 export function createCongestionRequest({ flights }, airport, { flight, now }) {
   const maxAgeMs = isNearDeparture(flight, now) ? MAX_AGE_MS.nearBoard : MAX_AGE_MS.distantBoard;
-  const request = createRequest(`congestion/${airport.iata}`, maxAgeMs, async () => {
+  const request = createRequest(`congestion/v2/${airport.iata}`, maxAgeMs, async () => {
     const query = { airport, ...getBoardInterval(now) };
     const board = await flights.fetchAirportBoard(query, { priority: PRIORITY.low });
     return measureCongestion(board, now);

@@ -2,7 +2,8 @@ import { MS_PER_HOUR } from "@chocks/core/time";
 
 import { hasEnded, hasLanded, hasTakenOff } from "./flightProgress.js";
 
-const ROTATION_HORIZON_MS = 48 * MS_PER_HOUR;
+/** The earliest that any live input is fetched. */
+export const ROTATION_HORIZON_MS = 48 * MS_PER_HOUR;
 // A terminal forecast is valid for at most 30 hours.
 const FORECAST_HORIZON_MS = 30 * MS_PER_HOUR;
 const CURRENT_CONDITIONS_HORIZON_MS = 6 * MS_PER_HOUR;

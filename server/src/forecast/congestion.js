@@ -3,9 +3,9 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from "@chocks/core/time";
 
 import { hasArrived, hasLeftGate } from "../flights/flightProgress.js";
 import { getOperatorCode, hasFreshLiveReport } from "../flights/flightRecord.js";
-import { getCompassDirection, getElapsedMin } from "./flightTraits.js";
+import { getElapsedMin } from "./flightTraits.js";
 
-const MEASUREMENT_INTERVAL_MS = 15 * MS_PER_MINUTE;
+export const MEASUREMENT_INTERVAL_MS = 15 * MS_PER_MINUTE;
 // The flight feed returns at most 12 hours in one call.
 const BOARD_LOOKBACK_MS = 9 * MS_PER_HOUR;
 const BOARD_LOOKAHEAD_MS = 3 * MS_PER_HOUR;
@@ -46,15 +46,17 @@ function getDelaySoFarMin(scheduledTime, actualTime, isPending, measuredAt) {
   return getElapsedMin(scheduledTime, Math.min(actualTime ?? measuredAt, measuredAt));
 }
 
-function addDeparture(tallies, flight, isLive, measuredAt) {
+function addDeparture({ tallies, route }, flight, isLive, measuredAt) {
   const { schedDep, actDep, actTakeoff } = flight;
   const delayMin = getDelaySoFarMin(schedDep, actDep, isLive && !hasLeftGate(flight), measuredAt);
   if (delayMin === null) return;
   addToTally(tallies.departureDelay, delayMin);
+  addToTally(route.departureDelay, delayMin);
   addToKeyedTally(tallies.departureDelayByOperator, getOperatorCode(flight), delayMin);
-  addToKeyedTally(tallies.departureDelayByOrigin, flight.origin.iata, delayMin);
   if (getElapsedMin(schedDep, measuredAt) <= RECENT_MAX_AGE_MIN) {
     addToTally(tallies.recentDepartureDelay, delayMin);
+    addToTally(route.recentDepartureDelay, delayMin);
+    if (actDep === null || actDep > measuredAt) tallies.recentOverdueCount += 1;
   }
   const hasTaxiTime = actDep !== null && actTakeoff > actDep && actTakeoff <= measuredAt;
   if (hasTaxiTime && measuredAt - actTakeoff <= MS_PER_HOUR) {
@@ -62,7 +64,7 @@ function addDeparture(tallies, flight, isLive, measuredAt) {
   }
 }
 
-function addArrival(tallies, flight, isLive, measuredAt) {
+function addArrival({ tallies, route }, flight, isLive, measuredAt) {
   const { schedDep, actDep, schedArr, actArr } = flight;
   const delayMin = getDelaySoFarMin(schedArr, actArr, isLive && !hasArrived(flight), measuredAt);
   if (delayMin === null) return;
@@ -71,14 +73,29 @@ function addArrival(tallies, flight, isLive, measuredAt) {
   if (isRecent) addToTally(tallies.recentArrivalDelay, delayMin);
   if (actDep === null || actArr === null || actArr > measuredAt) return;
   const overrunMin = delayMin - getElapsedMin(schedDep, actDep);
-  addToKeyedTally(tallies.blockOverrunByDirection, getCompassDirection(flight), overrunMin);
+  addToTally(route.blockOverrun, overrunMin);
+  route.scheduledBlockTotalMin += getElapsedMin(schedDep, schedArr);
   if (isRecent) addToTally(tallies.recentBlockOverrun, overrunMin);
 }
 
-function tallyFlights(flights, now) {
+/** A route holds the flights between the board's airport and one remote airport. */
+function createRoute({ iata, latitude, longitude }) {
+  return {
+    airport: { iata, latitude, longitude },
+    departureDelay: createTally(),
+    recentDepartureDelay: createTally(),
+    blockOverrun: createTally(),
+    // Of the flights in `blockOverrun`.
+    scheduledBlockTotalMin: 0,
+  };
+}
+
+/** `remoteEnd` is the field of a flight that names the airport other than the board's. */
+function tallyFlights(flights, remoteEnd, now) {
   const measuredAt = getMeasurementTime(now);
   const tallies = {
     cancelledCount: 0,
+    recentOverdueCount: 0,
     departureDelay: createTally(),
     arrivalDelay: createTally(),
     recentDepartureDelay: createTally(),
@@ -86,9 +103,8 @@ function tallyFlights(flights, now) {
     recentTaxiOut: createTally(),
     recentBlockOverrun: createTally(),
     departureDelayByOperator: Object.create(null),
-    departureDelayByOrigin: Object.create(null),
-    blockOverrunByDirection: Object.create(null),
   };
+  const routesByIata = new Map();
   for (const flight of flights) {
     // History does not record when a cancellation was announced, so later ones are not counted.
     if (flight.schedDep > measuredAt) continue;
@@ -96,11 +112,14 @@ function tallyFlights(flights, now) {
       tallies.cancelledCount += 1;
     } else {
       const isLive = hasFreshLiveReport(flight, now);
-      addDeparture(tallies, flight, isLive, measuredAt);
-      addArrival(tallies, flight, isLive, measuredAt);
+      const airport = flight[remoteEnd];
+      if (!routesByIata.has(airport.iata)) routesByIata.set(airport.iata, createRoute(airport));
+      const targets = { tallies, route: routesByIata.get(airport.iata) };
+      addDeparture(targets, flight, isLive, measuredAt);
+      addArrival(targets, flight, isLive, measuredAt);
     }
   }
-  return tallies;
+  return { ...tallies, routes: [...routesByIata.values()] };
 }
 
 /**
@@ -109,8 +128,8 @@ function tallyFlights(flights, now) {
  * outcome on the board is known. The result is stored as JSON.
  */
 export function measureCongestion(board, now) {
-  const departures = tallyFlights(board.departures, now);
-  const arrivals = tallyFlights(board.arrivals, now);
+  const departures = tallyFlights(board.departures, "destination", now);
+  const arrivals = tallyFlights(board.arrivals, "origin", now);
   const outcomeCount =
     departures.departureDelay.flightCount +
     departures.cancelledCount +

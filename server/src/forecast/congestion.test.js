@@ -27,6 +27,13 @@ test("a flight still at the gate counts with its delay so far", () => {
   assert.equal(measureDeparture({ liveUpdatedAt: NOW }).departures.departureDelay.totalMin, 50);
 });
 
+test("only a flight still at the gate counts as overdue", () => {
+  const overdueCounts = [{ liveUpdatedAt: NOW }, { actDep: getRelativeTime(20) }].map(
+    (overrides) => measureDeparture(overrides).departures.recentOverdueCount,
+  );
+  assert.deepEqual(overdueCounts, [1, 0]);
+});
+
 test("a flight without a fresh report is not counted as late", () => {
   assert.equal(measureDeparture({ liveUpdatedAt: getRelativeTime(-10) }), null);
 });

@@ -16,6 +16,11 @@ function getReadyDelayMin({ rotation }) {
   return rotation && rotation.usualTurnMin - Math.min(rotation.predictedTurnMin, MAX_TURN_MIN);
 }
 
+/** Returns how long the flight has stayed at the gate since its aircraft should have been ready. */
+function getUnexplainedWaitMin(inputs) {
+  return inputs.rotation && -inputs.progress.leadMin - getReadyDelayMin(inputs);
+}
+
 /** Returns the arrival delay if the flight left as soon as its aircraft was ready, or null. */
 function getRotationDelayMin(inputs) {
   const overrunMin = inputs.progress.overrunMin ?? TYPICAL_OVERRUN_MIN;
@@ -49,9 +54,18 @@ const WEATHER_CONSTRAINTS = {
   dewPointC: RAISES,
 };
 
+const AIRPORT_CONSTRAINTS = {
+  relativeLateShare: RAISES,
+  relativeAirspaceLateShare: RAISES,
+  relativeDelayLength: UNCONSTRAINED,
+  airportFlightCount: UNCONSTRAINED,
+  carrierFlightCount: UNCONSTRAINED,
+};
+
 const BOARD_CONSTRAINTS = {
   flightCount: UNCONSTRAINED,
   departureDelayMin: RAISES,
+  overdueShare: RAISES,
   upstreamDelayMin: RAISES,
   arrivalDelayMin: RAISES,
   arrivalOverrunMin: RAISES,
@@ -76,6 +90,7 @@ const DEFINITIONS = [
     ({ progress: { leadMin } }) => leadMin && Math.min(leadMin, MAX_LEAD_MIN),
   ],
   ["readyDelayMin", RAISES, getReadyDelayMin],
+  ["unexplainedWaitMin", LOWERS, getUnexplainedWaitMin],
   ["missingInbound.cause", UNCONSTRAINED, ({ missingInbound }) => missingInbound?.cause ?? 0],
   ["missingInbound.plannedTurnMin", LOWERS, ({ missingInbound }) => missingInbound?.plannedTurnMin],
   ...defineGroup("progress", (inputs) => inputs.progress, {
@@ -87,13 +102,18 @@ const DEFINITIONS = [
     arrivalHour: UNCONSTRAINED,
     dayOfWeek: UNCONSTRAINED,
     blockMin: UNCONSTRAINED,
-    originLateness: RAISES,
-    destinationLateness: RAISES,
     excessLateShare: RAISES,
     gateDelayMin: RAISES,
     routeOverrunMin: RAISES,
     taxiInMin: UNCONSTRAINED,
+    logOverdueWait: UNCONSTRAINED,
   }),
+  ...defineGroup("schedule.origin", (inputs) => inputs.schedule.origin, AIRPORT_CONSTRAINTS),
+  ...defineGroup(
+    "schedule.destination",
+    (inputs) => inputs.schedule.destination,
+    AIRPORT_CONSTRAINTS,
+  ),
   ...defineGroup("rotation", (inputs) => inputs.rotation, {
     legCount: UNCONSTRAINED,
     inboundLeadMin: UNCONSTRAINED,
@@ -112,6 +132,9 @@ const DEFINITIONS = [
     operatorDelayMin: RAISES,
     inboundOriginDelayMin: RAISES,
     directionOverrunMin: RAISES,
+    oppositeOverrunMin: UNCONSTRAINED,
+    directionDelayMin: RAISES,
+    sameRouteExcessMin: RAISES,
     taxiOutExcessMin: RAISES,
   }),
   ...defineGroup("congestion.origin", (inputs) => inputs.congestion?.origin, BOARD_CONSTRAINTS),

@@ -15,13 +15,6 @@ export function getEastwardDeg({ origin, destination }) {
   return differenceDeg - 360 * Math.round(differenceDeg / 360);
 }
 
-export function getCompassDirection(flight) {
-  const eastwardDeg = getEastwardDeg(flight);
-  const northwardDeg = flight.destination.latitude - flight.origin.latitude;
-  if (Math.abs(eastwardDeg) > Math.abs(northwardDeg)) return eastwardDeg > 0 ? "east" : "west";
-  return northwardDeg > 0 ? "north" : "south";
-}
-
 /** Returns `leg` as it stands in the timetable, with no live data. */
 export function convertToTimetableEntry(leg) {
   const departure = { estDep: null, actDep: null, actTakeoff: null };

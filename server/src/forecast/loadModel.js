@@ -16,13 +16,13 @@ export const MODEL_FILE_NAME = "model.json.gz";
 export const TRACK_RECORD_FILE_NAME = "track-record.json";
 
 /** Builds a model from the contents of a model file. */
-export function createModel({ version, featureNames, treesByStage, tables, historyBaseline }) {
+export function createModel({ version, featureNames, treesByEnsemble, tables, historyBaseline }) {
   const expectedNames = FEATURES.map(({ name }) => name);
   if (!isDeepStrictEqual(featureNames, expectedNames)) {
     throw new Error(`model ${version} was trained on other features; run npm run model:train`);
   }
   const ensembles = Object.fromEntries(
-    Object.entries(treesByStage).map(([stage, trees]) => [stage, createTreeEnsemble(trees)]),
+    Object.entries(treesByEnsemble).map(([name, trees]) => [name, createTreeEnsemble(trees)]),
   );
   return { version, ensembles, statistics: createStatistics(tables), historyBaseline };
 }

@@ -81,6 +81,13 @@ test("a flight reported at the gate 40 minutes late has poor odds", () => {
   assertBetween(getOdds(buildScenario({ nowMin: 40 })), 0, 10);
 });
 
+test("an overdue flight with no visible cause risks a longer wait than one with a late inbound", () => {
+  const [unexplainedMin, explainedMin] = [0, 45].map((inboundDelayMin) =>
+    getDelayMin(buildScenario({ nowMin: 40, inboundDelayMin }), 90),
+  );
+  assert.ok(unexplainedMin > explainedMin, `${unexplainedMin} <= ${explainedMin}`);
+});
+
 test("a silent feed does not move the odds when the departure time passes", () => {
   const flight = buildFlight({ liveUpdatedAt: getRelativeTime(-60) });
   const [earlierOdds, laterOdds] = [-15, 40].map((nowMin) =>

@@ -4,7 +4,8 @@ import { test } from "node:test";
 import { isLate } from "@chocks/core/status";
 import fc from "fast-check";
 
-import { getRelativeTime } from "../testing/buildFacts.js";
+import { ROTATION_HORIZON_MS } from "../flights/relevantInputs.js";
+import { buildFacts, buildFlight, getRelativeTime } from "../testing/buildFacts.js";
 import { scoreSimilarRows, scoreThresholdRange } from "./distribution/treeEnsemble.js";
 import { applyThreshold, encodeFeatures } from "./features.js";
 import { loadModel } from "./loadModel.js";
@@ -49,8 +50,17 @@ function assertNoBetter(scenario, worseChanges) {
   assert.ok(worse.delayCurve.every((delayMin, index) => delayMin >= original.delayCurve[index]));
 }
 
-test("a later inbound never gives a better forecast", () => {
+test("a later inbound never gives better odds", () => {
   checkProperty(scenarioArbitrary, extraMinutesArbitrary, (scenario, extraMin) => {
+    const inboundDelayMin = scenario.inboundDelayMin + extraMin;
+    const worseOdds = predictScenario({ ...scenario, inboundDelayMin }).onTimeProb;
+    assert.ok(worseOdds <= predictScenario(scenario).onTimeProb);
+  });
+});
+
+test("until a flight is overdue, a later inbound never shortens any percentile", () => {
+  checkProperty(scenarioArbitrary, extraMinutesArbitrary, (scenario, extraMin) => {
+    fc.pre(scenario.nowMin < 0);
     assertNoBetter(scenario, { inboundDelayMin: scenario.inboundDelayMin + extraMin });
   });
 });
@@ -116,6 +126,23 @@ test("five minutes with nothing new never move the odds enough for an alert", ()
     fc.pre(previousLegs[0].phase === facts.previousLegs[0].phase);
     const laterOdds = predictDelay({ ...facts, now, flight, previousLegs }, model).onTimeProb;
     assert.ok(Math.abs(laterOdds - predictDelay(facts, model).onTimeProb) < ALERT_THRESHOLD_POINTS);
+  });
+});
+
+test("the change of trees two days ahead never moves the odds enough for an alert", () => {
+  const iataArbitrary = fc.constantFrom("ATL", "ASE", "EWR", "HNL", "LGA", "LHR", "ORD", "SFO");
+  const flightArbitrary = fc.record({
+    carrierCode: fc.constantFrom("AA", "B6", "DL", "OO", "WN", "XY"),
+    originIata: iataArbitrary,
+    destIata: iataArbitrary,
+  });
+  checkProperty(flightArbitrary, fc.integer({ min: -600, max: 400 }), (fields, departureMin) => {
+    const [schedDep, schedArr] = [departureMin, departureMin + 150].map(getRelativeTime);
+    const flight = buildFlight({ ...fields, schedDep, schedArr });
+    const getOdds = (leadMs) =>
+      predictDelay(buildFacts({ flight, now: schedDep - leadMs }), model).onTimeProb;
+    const movePoints = Math.abs(getOdds(ROTATION_HORIZON_MS + 1) - getOdds(ROTATION_HORIZON_MS));
+    assert.ok(movePoints < ALERT_THRESHOLD_POINTS);
   });
 });
 

@@ -4,18 +4,20 @@ import { getProjectedDelayMin } from "../features.js";
 import { getCurveLogit } from "./skewedCurve.js";
 
 const SHAPES_BY_STAGE = {
+  distant: { scaleMin: 11, tailIndex: 1.2 },
   notDue: { scaleMin: 11, tailIndex: 1.2 },
-  overdue: { scaleMin: 18, tailIndex: 2 },
+  overdue: { scaleMin: 18, tailIndex: 1.2 },
   leftGate: { scaleMin: 8, tailIndex: 4 },
   tookOff: { scaleMin: 5.5, tailIndex: 4 },
   landed: { scaleMin: 2.2, tailIndex: 2 },
 };
 
+const SEASONAL_STAGES = ["distant", "notDue"];
 // Today's congestion already reflects most of the season.
 const SEASON_WEIGHT_WITH_CONGESTION = 0.3;
 
 function getSeasonWeight({ progress, congestion }) {
-  if (progress.stage !== "notDue") return 0;
+  if (!SEASONAL_STAGES.includes(progress.stage)) return 0;
   return congestion === null ? 1 : SEASON_WEIGHT_WITH_CONGESTION;
 }
 

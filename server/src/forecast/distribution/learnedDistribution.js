@@ -5,6 +5,12 @@ import { LATE_THRESHOLD_MIN } from "@chocks/core/status";
 import { applyThreshold, encodeFeatures } from "../features.js";
 import { convertToLogit } from "../math.js";
 import { getBaseline, getBaselineLogit } from "./baseline.js";
+import {
+  getConditionalBaselineLogit,
+  getUnconditionalLogit,
+  isInOverdueTail,
+  OVERDUE_TAIL_ENSEMBLE,
+} from "./overdueTail.js";
 import { scoreSimilarRows, scoreThresholdRange } from "./treeEnsemble.js";
 
 const EARLIEST_THRESHOLD_MIN = -120;
@@ -42,17 +48,37 @@ export function alignDelayCurve(delayCurve, onTimeProb) {
   );
 }
 
+/** Returns a function from a threshold, up to `lastMin`, to the sum of the trees. */
+function createScoreGetter(ensemble, values, lastMin) {
+  const scores = scoreThresholdRange(ensemble, values, EARLIEST_THRESHOLD_MIN, lastMin);
+  return (thresholdMin) => scores[thresholdMin - EARLIEST_THRESHOLD_MIN];
+}
+
+/** Returns a function from a threshold, up to `lastMin`, to the log-odds of reaching it. */
+function createLogitGetter(inputs, ensembles, { baseline, lastMin }) {
+  const { stage } = inputs.progress;
+  const values = encodeFeatures(inputs);
+  const getScore = createScoreGetter(ensembles[stage], values, lastMin);
+  const getLogit = (thresholdMin) =>
+    getBaselineLogit(baseline, thresholdMin) + getScore(thresholdMin);
+  if (!isInOverdueTail(stage, lastMin)) return getLogit;
+
+  const lateLogit = getLogit(LATE_THRESHOLD_MIN);
+  const getTailScore = createScoreGetter(ensembles[OVERDUE_TAIL_ENSEMBLE], values, lastMin);
+  return (thresholdMin) => {
+    if (!isInOverdueTail(stage, thresholdMin)) return getLogit(thresholdMin);
+    const baselineLogit = getConditionalBaselineLogit(baseline, thresholdMin);
+    return getUnconditionalLogit(lateLogit, baselineLogit + getTailScore(thresholdMin));
+  };
+}
+
 export function predictLearnedDistribution(inputs, ensembles) {
   const baseline = getBaseline(inputs);
-  const firstMin = EARLIEST_THRESHOLD_MIN;
   const lastMin = Math.max(baseline.medianMin, 0) + MAX_UNPROJECTED_DELAY_MIN;
-  const ensemble = ensembles[inputs.progress.stage];
-  const scores = scoreThresholdRange(ensemble, encodeFeatures(inputs), firstMin, lastMin);
-  const getLogit = (thresholdMin) =>
-    getBaselineLogit(baseline, thresholdMin) + scores[thresholdMin - firstMin];
+  const getLogit = createLogitGetter(inputs, ensembles, { baseline, lastMin });
   return {
     lateLogit: getLogit(LATE_THRESHOLD_MIN),
-    delayCurve: findPercentiles(getLogit, firstMin, lastMin),
+    delayCurve: findPercentiles(getLogit, EARLIEST_THRESHOLD_MIN, lastMin),
   };
 }
 

@@ -6,12 +6,19 @@ import { TYPICAL_OVERRUN_MIN } from "../inputs/usualTimes.js";
 import { removeAdverseConditions } from "../inputs/weatherInputs.js";
 
 const TYPICAL_TURN_SLACK_MIN = 20;
+const TYPICAL_AIRPORT = {
+  relativeLateShare: 0,
+  relativeAirspaceLateShare: 0,
+  relativeDelayLength: 0,
+  airportFlightCount: 10_000,
+  carrierFlightCount: 1500,
+};
 const TYPICAL_SCHEDULE = {
   departureHour: 13,
   arrivalHour: 15.5,
   seasonLogit: 0,
-  originLateness: 0,
-  destinationLateness: 0,
+  origin: TYPICAL_AIRPORT,
+  destination: TYPICAL_AIRPORT,
   excessLateShare: 0,
 };
 

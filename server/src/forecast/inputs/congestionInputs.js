@@ -1,15 +1,12 @@
 import { getOperatorCode } from "../../flights/flightRecord.js";
 import { getMeasurementTime } from "../congestion.js";
-import { getCompassDirection, getElapsedMin } from "../flightTraits.js";
-import { clamp } from "../math.js";
+import { findArrivalRoute, readRouteInputs } from "./routeInputs.js";
 import { getOperatingHour } from "./scheduleInputs.js";
-import { TYPICAL_OVERRUN_MIN } from "./usualTimes.js";
+import { TYPICAL_DEPARTURE_DELAY_MIN, TYPICAL_OVERRUN_MIN } from "./usualTimes.js";
 
 // Each mean includes this many typical flights, so that a nearly empty board indicates little.
 const PRIOR_FLIGHT_COUNT = 6;
 const FULL_BOARD_FLIGHT_COUNT = 100;
-const WIND_ONLY_LEAD_MIN = 360;
-const TYPICAL_DEPARTURE_DELAY_MIN = 6;
 const TYPICAL_ARRIVAL_DELAY_MIN = 0;
 const TYPICAL_LATE_SHARE = 0.18;
 
@@ -44,6 +41,9 @@ function readAirportCongestion(congestion, operatorCode) {
   return {
     flightCount: Math.min(operatedCount, FULL_BOARD_FLIGHT_COUNT),
     departureDelayMin: averageDepartureDelay(departures.recentDepartureDelay),
+    overdueShare:
+      departures.recentOverdueCount /
+      (departures.recentDepartureDelay.flightCount + PRIOR_FLIGHT_COUNT),
     upstreamDelayMin: averageDepartureDelay(arrivals.recentDepartureDelay),
     arrivalDelayMin: averageTallies(
       [arrivals.recentArrivalDelay],
@@ -66,27 +66,20 @@ function getTaxiOutExcessMin(congestion, usualTaxiOutMin) {
   return averageTallies([tally], "totalMin", usualTaxiOutMin) - usualTaxiOutMin;
 }
 
-/**
- * Returns the extra time that today's flights take in this flight's direction. Only the part due to
- * wind lasts for hours, so further ahead this tends to half the difference from the opposite
- * direction.
- */
-function getDirectionOverrunMin({ flight, origin, destination, now }) {
-  const measureExcess = (start, end, direction) =>
-    averageOverrun(
-      start.congestion?.departures.blockOverrunByDirection[direction],
-      end.congestion?.arrivals.blockOverrunByDirection[direction],
-    ) - TYPICAL_OVERRUN_MIN;
-  const returnRoute = { origin: flight.destination, destination: flight.origin };
-  const outwardMin = measureExcess(origin, destination, getCompassDirection(flight));
-  const returnMin = measureExcess(destination, origin, getCompassDirection(returnRoute));
-  const returnWeight = clamp(getElapsedMin(now, flight.schedDep) / WIND_ONLY_LEAD_MIN, 0, 1);
-  return (outwardMin - returnWeight * returnMin) / (1 + returnWeight);
+/** Returns the departure delays at the inbound's origin, as far as the two boards show them. */
+function listInboundOriginTallies({ flight, origin, destination, previousLegs }) {
+  const airport = previousLegs[0]?.origin;
+  const destinationTallies =
+    airport?.iata === flight.destination.iata
+      ? destination.congestion?.departures
+      : findArrivalRoute(destination.congestion, airport);
+  const originTallies = findArrivalRoute(origin.congestion, airport);
+  return [originTallies?.departureDelay, destinationTallies?.departureDelay];
 }
 
 /** Returns how both airports and the airline are running today, or null without either board. */
 export function readCongestionInputs(facts, usualValues) {
-  const { flight, origin, destination, previousLegs, now } = facts;
+  const { flight, origin, destination, now } = facts;
   const boardSides = [origin.congestion, destination.congestion]
     .filter((congestion) => congestion !== null)
     .flatMap(({ departures, arrivals }) => [departures, arrivals]);
@@ -101,10 +94,8 @@ export function readCongestionInputs(facts, usualValues) {
     operatorDelayMin: averageDepartureDelay(
       ...boardSides.map((side) => side.departureDelayByOperator[operatorCode]),
     ),
-    inboundOriginDelayMin: averageDepartureDelay(
-      ...boardSides.map((side) => side.departureDelayByOrigin[previousLegs[0]?.origin.iata]),
-    ),
-    directionOverrunMin: getDirectionOverrunMin(facts),
+    inboundOriginDelayMin: averageDepartureDelay(...listInboundOriginTallies(facts)),
     taxiOutExcessMin: getTaxiOutExcessMin(origin.congestion, usualValues.taxiOutMin),
+    ...readRouteInputs(facts, usualValues),
   };
 }

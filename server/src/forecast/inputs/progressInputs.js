@@ -1,5 +1,6 @@
 import { hasLanded, hasLeftGate } from "../../flights/flightProgress.js";
 import { hasFreshLiveReport } from "../../flights/flightRecord.js";
+import { ROTATION_HORIZON_MS } from "../../flights/relevantInputs.js";
 import { projectDeparture } from "../../operations/projectLeg.js";
 import { getElapsedMin } from "../flightTraits.js";
 import {
@@ -26,6 +27,7 @@ export function getStage(flight, now) {
   if (flight.actLanding !== null) return "landed";
   if (flight.actTakeoff !== null || hasLanded(flight)) return "tookOff";
   if (hasLeftGate(flight)) return "leftGate";
+  if (flight.schedDep - now > ROTATION_HORIZON_MS) return "distant";
   return getLeadMin(flight, now) > 0 ? "notDue" : "overdue";
 }
 

@@ -8,10 +8,11 @@ import {
 } from "../../operations/projectLeg.js";
 import { getElapsedMin } from "../flightTraits.js";
 import { clamp } from "../math.js";
-import { getSeasonalWindMin } from "../statistics/seasonalWind.js";
+import { getSeasonalBlockMin } from "../statistics/seasonalBlockTime.js";
 
 /** The mean of flown minus scheduled block time on US flights. */
 export const TYPICAL_OVERRUN_MIN = -6;
+export const TYPICAL_DEPARTURE_DELAY_MIN = 6;
 // A larger difference means that the route is now flown differently, as by another aircraft type.
 const OVERRUN_RANGE_MIN = [-45, 20];
 // After this long, a missing take-off is more likely a gap in the feed than a queue.
@@ -22,7 +23,7 @@ const MAX_POSTED_GAIN_MS = 5 * MS_PER_MINUTE;
 /** Returns the route's usual block time minus the leg's scheduled one, or null if unknown. */
 export function estimateOverrunMin(leg, usualValues) {
   if (usualValues.blockMin === null || leg.schedArr === null) return null;
-  const usualBlockMin = usualValues.blockMin + getSeasonalWindMin(leg);
+  const usualBlockMin = usualValues.blockMin + getSeasonalBlockMin(leg);
   return clamp(usualBlockMin - getElapsedMin(leg.schedDep, leg.schedArr), ...OVERRUN_RANGE_MIN);
 }
 

@@ -12,8 +12,9 @@ import {
 // The weight of a year's mean is multiplied by this for each year of distance from the forecast.
 const MONTHLY_YEAR_DECAY = 0.8;
 const FLIGHT_YEAR_DECAY = 0.6;
-// A national day has about this many distinct service profiles.
-const CACHE_SIZE = 30_000;
+// Each holds what a national week needs.
+const PROFILE_CACHE_SIZE = 40_000;
+const MONTHLY_CACHE_SIZE = 10_000;
 
 /** `rows` is a flat list of (year, reliability from 0 to 1, mean). Returns null if none applies. */
 function averageYears(rows, year, { yearDecay, includesOwnYear }) {
@@ -21,7 +22,9 @@ function averageYears(rows, year, { yearDecay, includesOwnYear }) {
   let totalWeight = 0;
   let reliability = 0;
   for (let index = 0; index < rows.length; index += 3) {
-    const [rowYear, rowReliability, rowMean] = rows.slice(index, index + 3);
+    const rowYear = rows[index];
+    const rowReliability = rows[index + 1];
+    const rowMean = rows[index + 2];
     if (rowYear === year && !includesOwnYear) continue;
     const weight = rowReliability * yearDecay ** Math.abs(rowYear - year);
     weightedSum += weight * rowMean;
@@ -42,23 +45,20 @@ function estimateStatistic(definition, tablesByTerm, keys, weighting) {
   return sum;
 }
 
-function estimateUsualValues(tables, profile, isTraining) {
-  const estimateMonthly = (name, airportIata) => {
-    const keys = getMonthlyKeys({ ...profile, airportIata });
-    const weighting = { yearDecay: MONTHLY_YEAR_DECAY, includesOwnYear: false };
-    return estimateStatistic(MONTHLY_STATISTICS[name], tables[name], keys, weighting);
-  };
-  const usualValues = {
-    nationalLateShare: estimateMonthly("nationalLateShare", null),
-    originLateness: estimateMonthly("relativeLateShare", profile.originIata),
-    destinationLateness: estimateMonthly("relativeLateShare", profile.destinationIata),
-  };
-  const keys = getFlightKeys(profile);
-  const weighting = { yearDecay: FLIGHT_YEAR_DECAY, includesOwnYear: !isTraining };
-  for (const [name, definition] of Object.entries(FLIGHT_STATISTICS)) {
-    usualValues[name] = estimateStatistic(definition, tables[name], keys, weighting);
+function estimateStatistics(definitions, tables, keys, weighting) {
+  const values = {};
+  for (const [name, definition] of Object.entries(definitions)) {
+    values[name] = estimateStatistic(definition, tables[name], keys, weighting);
   }
-  return usualValues;
+  return values;
+}
+
+function memoizeByProfile(computeValues, cacheSize) {
+  const cache = new LRUCache({
+    max: cacheSize,
+    memoMethod: (_profileId, _staleValue, { context }) => computeValues(context),
+  });
+  return (profile) => cache.memo(getProfileId(profile), { context: profile });
 }
 
 /**
@@ -67,15 +67,20 @@ function estimateUsualValues(tables, profile, isTraining) {
  * outcome is among its features.
  */
 export function createStatistics(tables, { isTraining = false } = {}) {
-  const cache = new LRUCache({
-    max: CACHE_SIZE,
-    memoMethod: (_key, _staleValue, { context }) =>
-      estimateUsualValues(tables, context, isTraining),
-  });
-  return {
-    getUsualValues(flight) {
-      const profile = getServiceProfile(flight);
-      return cache.memo(getProfileId(profile), { context: profile });
-    },
-  };
+  const getMonthlyValues = memoizeByProfile((profile) => {
+    const weighting = { yearDecay: MONTHLY_YEAR_DECAY, includesOwnYear: false };
+    return estimateStatistics(MONTHLY_STATISTICS, tables, getMonthlyKeys(profile), weighting);
+  }, MONTHLY_CACHE_SIZE);
+
+  const getProfileValues = memoizeByProfile((profile) => {
+    const { year, month, carrierCode, originIata, destinationIata } = profile;
+    const weighting = { yearDecay: FLIGHT_YEAR_DECAY, includesOwnYear: !isTraining };
+    return {
+      ...estimateStatistics(FLIGHT_STATISTICS, tables, getFlightKeys(profile), weighting),
+      origin: getMonthlyValues({ year, month, carrierCode, airportIata: originIata }),
+      destination: getMonthlyValues({ year, month, carrierCode, airportIata: destinationIata }),
+    };
+  }, PROFILE_CACHE_SIZE);
+
+  return { getUsualValues: (flight) => getProfileValues(getServiceProfile(flight)) };
 }

@@ -8,16 +8,29 @@ import { getServiceYear } from "../flightTraits.js";
 
 const TIME_BAND_MIN = 180;
 
-/** Fitted on the monthly table. */
+const CARRIER_AND_AIRPORT_TERMS = {
+  carrier: 500,
+  destination: 500,
+  carrierMonth: 2000,
+  destinationMonth: 1000,
+  carrierDestination: 500,
+};
+
+/** Fitted on the monthly table. A relative value is its ratio to the month's national one, minus 1. */
 export const MONTHLY_STATISTICS = {
   nationalLateShare: { month: 0 },
-  relativeLateShare: {
-    carrier: 500,
-    destination: 500,
-    carrierMonth: 2000,
-    destinationMonth: 1000,
-    carrierDestination: 500,
+  relativeLateShare: CARRIER_AND_AIRPORT_TERMS,
+  relativeAirspaceLateShare: CARRIER_AND_AIRPORT_TERMS,
+  // Its counts are of late flights only.
+  relativeDelayLength: {
+    carrier: 150,
+    destination: 150,
+    carrierMonth: 600,
+    destinationMonth: 300,
+    carrierDestination: 150,
   },
+  airportFlightCount: { destination: 0 },
+  carrierFlightCount: { carrierDestination: 0 },
 };
 
 /** Fitted on flight history. */
@@ -39,6 +52,14 @@ export const FLIGHT_STATISTICS = {
     carrierTime: 150,
     carrierOrigin: 150,
     carrierRoute: 150,
+  },
+  logOverdueWait: {
+    carrier: 30,
+    carrierTime: 60,
+    origin: 60,
+    carrierOrigin: 60,
+    originTime: 100,
+    destination: 150,
   },
   excessLateShare: {
     carrierTime: 200,
