@@ -62,7 +62,7 @@ async function trainModel({ monthly, holdOut = [], out, ...historyOptions }) {
   const flights = selectTrainingFlights(history, holdOut);
   await mkdir(out, { recursive: true });
 
-  const contents = fitModel({
+  const contents = await fitModel({
     flights,
     history,
     monthlyRows,

@@ -4,20 +4,23 @@ import { FEATURES } from "@chocks/server/forecast/features";
 import { createStatistics } from "@chocks/server/forecast/statistics/createStatistics";
 
 import { fitHistoryBaseline } from "../evaluation/historyBaseline.js";
-import { buildDatasets } from "./buildDatasets.js";
+import { getArrivalDelayMin } from "../history/outcomes.js";
+import { findOneAirportDates } from "../history/readHistory.js";
+import { buildDataset } from "./buildDataset.js";
+import { drawSamples } from "./drawSamples.js";
 import { fitStatistics } from "./fitStatistics.js";
 import { flattenTrees } from "./flattenTrees.js";
 import { trainTrees } from "./lightgbm.js";
+import { replaySamples } from "./replaySamples.js";
+import { measureSeasonAnomalies } from "./seasonAnomalies.js";
 
-/** Returns the last date trained on and a digest of the settings and of every training row. */
-export function computeModelVersion({ flights, datasets, settings }) {
+/** Returns the last date trained on and a digest of the settings and of every sample. */
+export function computeModelVersion({ flights, samples, sampleTable, settings }) {
   const hash = createHash("sha256").update(JSON.stringify(settings));
-  for (const { rowCount, matrix, labels, initialScores } of Object.values(datasets)) {
-    hash.update(labels).update(initialScores);
-    // `update` takes at most 2 GiB, so the matrix is hashed in parts.
-    for (let start = 0; start < matrix.length; start += rowCount) {
-      hash.update(matrix.subarray(start, start + rowCount));
-    }
+  hash.update(Float32Array.from(samples, ({ flight }) => getArrivalDelayMin(flight)));
+  // `update` takes at most 2 GiB, so the table is hashed in parts.
+  for (let start = 0; start < sampleTable.length; start += samples.length) {
+    hash.update(sampleTable.subarray(start, start + samples.length));
   }
   return `${flights.at(-1).serviceDate}.${hash.digest("hex").slice(0, 10)}`;
 }
@@ -29,8 +32,9 @@ function formatFeatureValues(getValue, prefixes) {
 }
 
 /** An ensemble with no rows, such as `landed` without wheels-on times, gets no trees. */
-function fitEnsemble(name, { datasets, settings, lightGbm, onProgress }) {
-  const dataset = datasets[name];
+function fitEnsemble(name, training, { lightGbm, onProgress }) {
+  const { settings } = training;
+  const dataset = buildDataset(name, training);
   if (dataset.rowCount === 0) return [];
   const {
     treeCount,
@@ -45,6 +49,7 @@ function fitEnsemble(name, { datasets, settings, lightGbm, onProgress }) {
       ...settings.boosterParameters,
       ...parameters,
       seed: settings.seed,
+      num_threads: settings.threadCount,
       monotone_constraints: formatFeatureValues(({ constraint }) => constraint, freeFeatures),
       feature_contri: formatFeatureValues(() => 1, ignoredFeatures),
     },
@@ -53,18 +58,30 @@ function fitEnsemble(name, { datasets, settings, lightGbm, onProgress }) {
 }
 
 /** Trains on `flights`, replayed within `history`, and returns the contents of a model file. */
-export function fitModel({ flights, history, monthlyRows, settings, lightGbm, onProgress }) {
+export async function fitModel({ flights, history, monthlyRows, settings, lightGbm, onProgress }) {
   onProgress(`Fitting usual values on ${flights.length} flights`);
-  const tables = fitStatistics({ flights, aircraft: history.aircraft, monthlyRows });
+  const tables = fitStatistics({
+    flights,
+    aircraft: history.aircraft,
+    monthlyRows,
+    oneAirportDates: findOneAirportDates(history),
+  });
   const statistics = createStatistics(tables, { isTraining: true });
-  const datasets = buildDatasets({ flights, history, statistics, settings, onProgress });
+  const anomaliesByDate = measureSeasonAnomalies({ flights, history, statistics });
+
+  const samples = drawSamples({ flights, history, settings });
+  onProgress(`Replaying ${samples.length} instants`);
+  const replayContext = { history, tables, anomaliesByDate, settings, onProgress };
+  const sampleTable = await replaySamples(samples, replayContext);
+
+  const training = { flights, samples, sampleTable, settings };
   const treesByEnsemble = {};
   for (const name of Object.keys(settings.ensembles)) {
-    const roots = fitEnsemble(name, { datasets, settings, lightGbm, onProgress });
+    const roots = fitEnsemble(name, training, { lightGbm, onProgress });
     treesByEnsemble[name] = flattenTrees(roots);
   }
   return {
-    version: computeModelVersion({ flights, datasets, settings }),
+    version: computeModelVersion(training),
     featureNames: FEATURES.map(({ name }) => name),
     treesByEnsemble,
     tables,

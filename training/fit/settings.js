@@ -1,6 +1,9 @@
 /** Everything but the data and the features that determines a model. */
 export const TRAINING_SETTINGS = {
   seed: 1,
+  threadCount: 2,
+  // A worker thread replays this many samples at a time.
+  shardSampleCount: 150_000,
 
   // An instant is a random offset from a scheduled or past event, kept only if it precedes
   // `endsAt`. The offset is independent of what happens later, so the instant itself reveals
@@ -45,20 +48,23 @@ export const TRAINING_SETTINGS = {
     monotone_constraints_method: "intermediate",
     deterministic: true,
     force_col_wise: true,
-    num_threads: 2,
     verbosity: -1,
   },
   // An instant gives one row for the late threshold, and this many more at each stage.
   randomThresholdCounts: { distant: 1, notDue: 1, overdue: 4, leftGate: 3, tookOff: 3, landed: 3 },
   // Each list holds name prefixes. `freeFeatures` lose their monotone constraint.
   ensembles: {
+    // Days are few and each has its own weather, so larger trees memorise them.
     distant: {
       treeCount: 200,
-      parameters: { num_leaves: 31, feature_fraction: 0.7 },
-      freeFeatures: ["progressMargin", "schedule."],
+      parameters: { num_leaves: 7, feature_fraction: 0.7 },
+      freeFeatures: ["progressMargin"],
       // With no live input, these identify the training months and do not carry over to others.
       ignoredFeatures: [
+        "progress.overrunMin",
+        "schedule.blockMin",
         "schedule.logOverdueWait",
+        "schedule.taxiInMin",
         "schedule.origin.carrierFlightCount",
         "schedule.origin.relativeDelayLength",
         "schedule.destination.carrierFlightCount",

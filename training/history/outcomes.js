@@ -1,4 +1,6 @@
+import { isLate } from "@chocks/core/status";
 import { getElapsedMin } from "@chocks/server/forecast/flightTraits";
+import { mean } from "d3-array";
 
 export const MIN_PLANNED_TURN_MIN = 20;
 
@@ -8,6 +10,10 @@ export function getDepartureDelayMin({ schedDep, actDep }) {
 
 export function getArrivalDelayMin({ schedArr, actArr }) {
   return getElapsedMin(schedArr, actArr);
+}
+
+export function measureLateShare(flights) {
+  return mean(flights, (flight) => Number(isLate(getArrivalDelayMin(flight))));
 }
 
 /**

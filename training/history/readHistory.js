@@ -15,6 +15,11 @@ function findOneAirportArrivals(flights) {
   return flights.filter(({ origin }) => origin !== sharedAirports[0]);
 }
 
+/** Returns the Set of service dates on which `history` covers only one airport. */
+export function findOneAirportDates(history) {
+  return new Set(Array.from(history.oneAirportArrivals, (flight) => flight.serviceDate));
+}
+
 /** Sorts by scheduled departure and keeps the first copy of a leg that is in several files. */
 function sortAndDeduplicate(flights) {
   const legIdsAtSameTime = new Set();

@@ -13,13 +13,13 @@ import { indexHistory } from "./indexHistory.js";
 import { viewFlight } from "./viewFlight.js";
 
 // About half a day of quarter hours at every US airport. Callers visit flights in time order.
-const CONGESTION_CACHE_SIZE = 20_000;
+const DEFAULT_BOARD_CACHE_SIZE = 20_000;
 
 const previousDates = new LRUCache({ max: 10, memoMethod: (date) => addDaysToDate(date, -1) });
 
-function createCongestionLookup(index) {
+function createCongestionLookup(index, boardCacheSize) {
   const cache = new LRUCache({
-    max: CONGESTION_CACHE_SIZE,
+    max: boardCacheSize,
     memoMethod(_key, _staleValue, { context: { airport, now } }) {
       const board = index.getBoard({ airport, ...getBoardInterval(now) }, now);
       return { congestion: measureCongestion(board, now) };
@@ -33,9 +33,9 @@ function createCongestionLookup(index) {
 }
 
 /** Returns `{ flights, getFacts(flight, now) }`: the facts that the server would have assembled. */
-export function createReplay(history) {
+export function createReplay(history, { boardCacheSize = DEFAULT_BOARD_CACHE_SIZE } = {}) {
   const index = indexHistory(history);
-  const getCongestion = createCongestionLookup(index);
+  const getCongestion = createCongestionLookup(index, boardCacheSize);
 
   function findRotationFlights({ registration, serviceDate }, now) {
     return [previousDates.memo(serviceDate), serviceDate].flatMap((date) =>

@@ -7,8 +7,17 @@ const departureBisector = bisector((flight) => flight.schedDep);
 const arrivalBisector = bisector((flight) => flight.schedArr);
 const observationBisector = bisector((observation) => observation.observedAt);
 
-function sliceInterval(flights = [], { left }, { startsAt, endsAt }) {
-  return flights.slice(left(flights, startsAt), left(flights, endsAt));
+function sliceInterval(records = [], { left }, { startsAt, endsAt }) {
+  return records.slice(left(records, startsAt), left(records, endsAt));
+}
+
+/** Returns a history of the flights scheduled to leave in `interval`, and of its weather. */
+export function sliceHistory({ flights, observations, aircraft }, interval) {
+  return {
+    flights: sliceInterval(flights, departureBisector, interval),
+    observations: sliceInterval(observations, observationBisector, interval),
+    aircraft,
+  };
 }
 
 function viewFlights(flights, now) {

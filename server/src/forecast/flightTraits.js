@@ -9,6 +9,11 @@ export function getServiceYear(flight) {
   return Number(flight.serviceDate.slice(0, 4));
 }
 
+/** Returns 1 to 12. */
+export function getServiceMonth(flight) {
+  return Number(flight.serviceDate.slice(5, 7));
+}
+
 /** Returns the longitude difference in degrees, the short way around. East is positive. */
 export function getEastwardDeg({ origin, destination }) {
   const differenceDeg = destination.longitude - origin.longitude;
