@@ -1,5 +1,5 @@
 import { getMonthlyKeys, MONTHLY_STATISTICS } from "@chocks/server/forecast/statistics/definitions";
-import { group, rollup, sum } from "d3-array";
+import { group, sum } from "d3-array";
 
 import { createTables, fitStatisticYear } from "./fitStatistic.js";
 
@@ -33,17 +33,11 @@ function listRelativeSamples(rows, numerator, denominator) {
 /** Returns the samples that one month's `rows` give for each statistic. */
 function listMonthSamples(rows) {
   const nationalLateShare = getPooledRatio(rows, "lateCount", "arrivedCount");
-  const countsByAirport = rollup(
-    rows,
-    (airportRows) => sum(airportRows, (row) => row.arrivedCount),
-    (row) => row.airportIata,
-  );
   return {
     nationalLateShare: rows.map((row) => createSample(row, nationalLateShare)),
     relativeLateShare: listRelativeSamples(rows, "lateCount", "arrivedCount"),
     relativeAirspaceLateShare: listRelativeSamples(rows, "airspaceLateCount", "arrivedCount"),
     relativeDelayLength: listRelativeSamples(rows, "lateTotalMin", "lateCount"),
-    airportFlightCount: rows.map((row) => createSample(row, countsByAirport.get(row.airportIata))),
     carrierFlightCount: rows.map((row) => createSample(row, row.arrivedCount)),
   };
 }

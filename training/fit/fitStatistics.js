@@ -1,13 +1,18 @@
 import { isLate } from "@chocks/core/status";
-import { getElapsedMin } from "@chocks/server/forecast/flightTraits";
-import { TYPICAL_OVERRUN_MIN } from "@chocks/server/forecast/inputs/usualTimes";
+import { getElapsedMin, getServiceYear } from "@chocks/server/forecast/flightTraits";
 import { clamp } from "@chocks/server/forecast/math";
+import { createStatistics } from "@chocks/server/forecast/statistics/createStatistics";
 import { FLIGHT_STATISTICS } from "@chocks/server/forecast/statistics/definitions";
 import { getSeasonalBlockMin } from "@chocks/server/forecast/statistics/seasonalBlockTime";
 import { getMinTurnMin } from "@chocks/server/operations/minimumTurn";
 import { count, group, mean, rollup, transpose } from "d3-array";
 
-import { forEachTurn, getArrivalDelayMin, getDepartureDelayMin } from "../history/outcomes.js";
+import {
+  forEachTurn,
+  getArrivalDelayMin,
+  getDepartureDelayMin,
+  measureLateShare,
+} from "../history/outcomes.js";
 import { fitMonthlyStatistics } from "./fitMonthlyStatistics.js";
 import { createTables, fitStatisticYear } from "./fitStatistic.js";
 import { getCachedFlightKeys } from "./flightKeys.js";
@@ -36,7 +41,6 @@ const VALUE_GETTERS = {
     getElapsedMin(flight.schedDep, flight.schedArr) +
     getOverrunMin(flight) -
     getSeasonalBlockMin(flight),
-  blockOverrunMin: (flight) => getOverrunMin(flight) - TYPICAL_OVERRUN_MIN,
   taxiOutMin: ({ actDep, actTakeoff }) =>
     actTakeoff === null ? null : Math.min(getElapsedMin(actDep, actTakeoff), 50),
   taxiInMin: ({ actLanding, actArr }) =>
@@ -48,8 +52,8 @@ const VALUE_GETTERS = {
       ? clamp(getDepartureDelayMin(flight), -10, 30)
       : null,
   logOverdueWait: getLogOverdueWait,
-  excessLateShare: (flight, { dailyLateShare }) =>
-    Number(isLate(getArrivalDelayMin(flight))) - dailyLateShare,
+  excessLateShare: (flight, { nationalLateShare }) =>
+    Number(isLate(getArrivalDelayMin(flight))) - nationalLateShare,
 };
 
 function measureTurns(flights, aircraftByRegistration) {
@@ -66,17 +70,23 @@ function measureTurns(flights, aircraftByRegistration) {
   return turnsByFlight;
 }
 
-function fitFlightYear(flights, aircraftByRegistration, tables) {
+/** One airport says little about the nation, so its dates get the usual share for the month. */
+function measureNationalLateShares(flights, oneAirportDates, statistics) {
+  const measureDay = (dailyFlights) => {
+    const [flight] = dailyFlights;
+    const usualShare = statistics.getUsualValues(flight).origin.nationalLateShare;
+    if (oneAirportDates.has(flight.serviceDate) && usualShare !== null) return usualShare;
+    return measureLateShare(dailyFlights);
+  };
+  return rollup(flights, measureDay, (flight) => flight.serviceDate);
+}
+
+function fitFlightYear(flights, { aircraftByRegistration, lateShareByDate }, tables) {
   const turnsByFlight = measureTurns(flights, aircraftByRegistration);
-  const lateShareByDate = rollup(
-    flights,
-    (dailyFlights) => mean(dailyFlights, (flight) => isLate(getArrivalDelayMin(flight))),
-    (flight) => flight.serviceDate,
-  );
   const measureFlight = (flight) => {
     const context = {
       turn: turnsByFlight.get(flight),
-      dailyLateShare: lateShareByDate.get(flight.serviceDate),
+      nationalLateShare: lateShareByDate.get(flight.serviceDate),
     };
     return Object.values(VALUE_GETTERS).map((getValue) => getValue(flight, context));
   };
@@ -95,11 +105,14 @@ function fitFlightYear(flights, aircraftByRegistration, tables) {
 }
 
 /** Returns the tables for `createStatistics`. `flights` all arrived, and are in schedule order. */
-export function fitStatistics({ flights, aircraft, monthlyRows }) {
-  const tables = createTables(FLIGHT_STATISTICS);
-  const aircraftByRegistration = new Map(aircraft.map((record) => [record.registration, record]));
-  for (const yearFlights of group(flights, (flight) => flight.serviceDate.slice(0, 4)).values()) {
-    fitFlightYear(yearFlights, aircraftByRegistration, tables);
+export function fitStatistics({ flights, aircraft, monthlyRows, oneAirportDates = new Set() }) {
+  const tables = { ...fitMonthlyStatistics(monthlyRows), ...createTables(FLIGHT_STATISTICS) };
+  const lookups = {
+    aircraftByRegistration: new Map(aircraft.map((record) => [record.registration, record])),
+    lateShareByDate: measureNationalLateShares(flights, oneAirportDates, createStatistics(tables)),
+  };
+  for (const yearFlights of group(flights, getServiceYear).values()) {
+    fitFlightYear(yearFlights, lookups, tables);
   }
-  return { ...fitMonthlyStatistics(monthlyRows), ...tables };
+  return tables;
 }

@@ -39,3 +39,16 @@ test("in training a flight's usual values exclude its own year", () => {
   const statistics = createStatistics(tables, { isTraining: true });
   assert.equal(statistics.getUsualValues(flights[0]).blockMin, null);
 });
+
+test("a date that covers one airport is compared with the usual national late share", () => {
+  const [calmNationExcess, lateNationExcess] = [10, 900].map((lateCount) => {
+    const oneAirportTables = fitStatistics({
+      flights,
+      aircraft: [],
+      monthlyRows: [{ ...januaryRow, year: 2023, lateCount }],
+      oneAirportDates: new Set([flights[0].serviceDate]),
+    });
+    return createStatistics(oneAirportTables).getUsualValues(flights[0]).excessLateShare;
+  });
+  assert.ok(calmNationExcess > 0 && lateNationExcess < 0);
+});

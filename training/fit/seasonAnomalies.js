@@ -1,15 +1,16 @@
-import { isLate } from "@chocks/core/status";
 import { convertToLogit } from "@chocks/server/forecast/math";
-import { group, mean } from "d3-array";
+import { difference, group } from "d3-array";
 
-import { getArrivalDelayMin } from "../history/outcomes.js";
+import { measureLateShare } from "../history/outcomes.js";
+import { findOneAirportDates } from "../history/readHistory.js";
 
 /** Like the monthly table, and unlike `flights`, the result includes flights with swapped aircraft. */
 function selectNetworkArrivals(flights, history) {
-  const networkDates = new Set(flights.map((flight) => flight.serviceDate));
-  for (const flight of history.flights) {
-    if (history.oneAirportArrivals.has(flight)) networkDates.delete(flight.serviceDate);
-  }
+  const oneAirportDates = findOneAirportDates(history);
+  const networkDates = difference(
+    flights.map((flight) => flight.serviceDate),
+    oneAirportDates,
+  );
   return history.flights.filter(
     (flight) => flight.phase === "arrived" && networkDates.has(flight.serviceDate),
   );
@@ -23,7 +24,7 @@ export function measureSeasonAnomalies({ flights, history, statistics }) {
   const arrivals = selectNetworkArrivals(flights, history);
   const anomaliesByDate = new Map();
   for (const monthFlights of group(arrivals, (flight) => flight.serviceDate.slice(0, 7)).values()) {
-    const lateShare = mean(monthFlights, (flight) => Number(isLate(getArrivalDelayMin(flight))));
+    const lateShare = measureLateShare(monthFlights);
     const { nationalLateShare } = statistics.getUsualValues(monthFlights[0]).origin;
     const anomaly = convertToLogit(lateShare) - convertToLogit(nationalLateShare ?? lateShare);
     if (!Number.isFinite(anomaly)) continue;

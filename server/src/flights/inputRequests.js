@@ -96,7 +96,7 @@ export function createAircraftRequest({ flights }, { registration }) {
  */
 export function createCongestionRequest({ flights }, airport, { flight, now }) {
   const maxAgeMs = isNearDeparture(flight, now) ? MAX_AGE_MS.nearBoard : MAX_AGE_MS.distantBoard;
-  const request = createRequest(`congestion/v2/${airport.iata}`, maxAgeMs, async () => {
+  const request = createRequest(`congestion/v3/${airport.iata}`, maxAgeMs, async () => {
     const query = { airport, ...getBoardInterval(now) };
     const board = await flights.fetchAirportBoard(query, { priority: PRIORITY.low });
     return measureCongestion(board, now);

@@ -4,6 +4,8 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from "@chocks/core/time";
 import { hasArrived, hasLeftGate } from "../flights/flightProgress.js";
 import { getOperatorCode, hasFreshLiveReport } from "../flights/flightRecord.js";
 import { getElapsedMin } from "./flightTraits.js";
+import { clamp } from "./math.js";
+import { listQueueWaitsMin } from "./takeoffQueue.js";
 
 export const MEASUREMENT_INTERVAL_MS = 15 * MS_PER_MINUTE;
 // The flight feed returns at most 12 hours in one call.
@@ -12,6 +14,8 @@ const BOARD_LOOKAHEAD_MS = 3 * MS_PER_HOUR;
 const RECENT_MAX_AGE_MIN = 135;
 // Limits the influence of one very late flight on a mean.
 const MAX_COUNTED_MIN = 60;
+// With long delays left out, a mean shows how promptly an airline's ground crews are working.
+const SHORT_DELAY = { rangeMin: [-10, 15], maxAgeMin: 255 };
 
 /** Congestion is measured as of the last quarter hour, so that nearby instants share a result. */
 export function getMeasurementTime(now) {
@@ -34,11 +38,6 @@ function addToTally(tally, minutes) {
   tally.totalMin += Math.min(minutes, MAX_COUNTED_MIN);
 }
 
-function addToKeyedTally(tallies, key, minutes) {
-  tallies[key] ??= createTally();
-  addToTally(tallies[key], minutes);
-}
-
 /** Returns a gate delay as of `measuredAt`, or null if it is unknown or cannot be late yet. */
 function getDelaySoFarMin(scheduledTime, actualTime, isPending, measuredAt) {
   if (scheduledTime === null || (actualTime === null && !isPending)) return null;
@@ -46,13 +45,23 @@ function getDelaySoFarMin(scheduledTime, actualTime, isPending, measuredAt) {
   return getElapsedMin(scheduledTime, Math.min(actualTime ?? measuredAt, measuredAt));
 }
 
-function addDeparture({ tallies, route }, flight, isLive, measuredAt) {
+function addOperatorDeparture(operator, flight, delayMin, measuredAt) {
+  addToTally(operator.departureDelay, delayMin);
+  if (!hasArrived(flight) || flight.actArr > measuredAt) {
+    addToTally(operator.pendingDepartureDelay, delayMin);
+  }
+  if (getElapsedMin(flight.schedDep, measuredAt) <= SHORT_DELAY.maxAgeMin) {
+    addToTally(operator.shortDepartureDelay, clamp(delayMin, ...SHORT_DELAY.rangeMin));
+  }
+}
+
+function addDeparture({ tallies, route, operator }, flight, isLive, measuredAt) {
   const { schedDep, actDep, actTakeoff } = flight;
   const delayMin = getDelaySoFarMin(schedDep, actDep, isLive && !hasLeftGate(flight), measuredAt);
   if (delayMin === null) return;
   addToTally(tallies.departureDelay, delayMin);
   addToTally(route.departureDelay, delayMin);
-  addToKeyedTally(tallies.departureDelayByOperator, getOperatorCode(flight), delayMin);
+  addOperatorDeparture(operator, flight, delayMin, measuredAt);
   if (getElapsedMin(schedDep, measuredAt) <= RECENT_MAX_AGE_MIN) {
     addToTally(tallies.recentDepartureDelay, delayMin);
     addToTally(route.recentDepartureDelay, delayMin);
@@ -90,6 +99,16 @@ function createRoute({ iata, latitude, longitude }) {
   };
 }
 
+function createOperator() {
+  return {
+    cancelledCount: 0,
+    departureDelay: createTally(),
+    // Of the flights that have not arrived yet.
+    pendingDepartureDelay: createTally(),
+    shortDepartureDelay: createTally(),
+  };
+}
+
 /** `remoteEnd` is the field of a flight that names the airport other than the board's. */
 function tallyFlights(flights, remoteEnd, now) {
   const measuredAt = getMeasurementTime(now);
@@ -102,19 +121,21 @@ function tallyFlights(flights, remoteEnd, now) {
     recentArrivalDelay: createTally(),
     recentTaxiOut: createTally(),
     recentBlockOverrun: createTally(),
-    departureDelayByOperator: Object.create(null),
+    operatorsByCode: Object.create(null),
   };
   const routesByIata = new Map();
   for (const flight of flights) {
     // History does not record when a cancellation was announced, so later ones are not counted.
     if (flight.schedDep > measuredAt) continue;
+    const operator = (tallies.operatorsByCode[getOperatorCode(flight)] ??= createOperator());
     if (flight.phase === "cancelled") {
       tallies.cancelledCount += 1;
+      operator.cancelledCount += 1;
     } else {
       const isLive = hasFreshLiveReport(flight, now);
       const airport = flight[remoteEnd];
       if (!routesByIata.has(airport.iata)) routesByIata.set(airport.iata, createRoute(airport));
-      const targets = { tallies, route: routesByIata.get(airport.iata) };
+      const targets = { tallies, operator, route: routesByIata.get(airport.iata) };
       addDeparture(targets, flight, isLive, measuredAt);
       addArrival(targets, flight, isLive, measuredAt);
     }
@@ -135,5 +156,11 @@ export function measureCongestion(board, now) {
     departures.cancelledCount +
     arrivals.arrivalDelay.flightCount +
     arrivals.cancelledCount;
-  return outcomeCount === 0 ? null : { departures, arrivals };
+  if (outcomeCount === 0) return null;
+
+  const takeoffQueue = createTally();
+  for (const waitMin of listQueueWaitsMin(board.departures, getMeasurementTime(now), now)) {
+    addToTally(takeoffQueue, waitMin);
+  }
+  return { departures, arrivals, takeoffQueue };
 }

@@ -1,5 +1,6 @@
 // The model classifies whether the arrival delay reaches a threshold. Training and serving both
 // encode its features here.
+import { propagateRisk } from "./inputs/delayRisk.js";
 import { TYPICAL_OVERRUN_MIN } from "./inputs/usualTimes.js";
 
 // Monotone constraints: the direction in which a larger value may move the odds of a delay.
@@ -19,6 +20,11 @@ function getReadyDelayMin({ rotation }) {
 /** Returns how long the flight has stayed at the gate since its aircraft should have been ready. */
 function getUnexplainedWaitMin(inputs) {
   return inputs.rotation && -inputs.progress.leadMin - getReadyDelayMin(inputs);
+}
+
+/** Returns the risk of a delay that has not arisen yet reaching the flight through its turn. */
+function getRotationRisk(inputs) {
+  return inputs.rotation && propagateRisk(inputs.rotation.inboundRisk, -getReadyDelayMin(inputs));
 }
 
 /** Returns the arrival delay if the flight left as soon as its aircraft was ready, or null. */
@@ -58,7 +64,6 @@ const AIRPORT_CONSTRAINTS = {
   relativeLateShare: RAISES,
   relativeAirspaceLateShare: RAISES,
   relativeDelayLength: UNCONSTRAINED,
-  airportFlightCount: UNCONSTRAINED,
   carrierFlightCount: UNCONSTRAINED,
 };
 
@@ -67,6 +72,7 @@ const BOARD_CONSTRAINTS = {
   departureDelayMin: RAISES,
   overdueShare: RAISES,
   upstreamDelayMin: RAISES,
+  upstreamTaxiOutMin: RAISES,
   arrivalDelayMin: RAISES,
   arrivalOverrunMin: RAISES,
   lateShare: RAISES,
@@ -91,6 +97,7 @@ const DEFINITIONS = [
   ],
   ["readyDelayMin", RAISES, getReadyDelayMin],
   ["unexplainedWaitMin", LOWERS, getUnexplainedWaitMin],
+  ["rotationRisk", RAISES, getRotationRisk],
   ["missingInbound.cause", UNCONSTRAINED, ({ missingInbound }) => missingInbound?.cause ?? 0],
   ["missingInbound.plannedTurnMin", LOWERS, ({ missingInbound }) => missingInbound?.plannedTurnMin],
   ...defineGroup("progress", (inputs) => inputs.progress, {
@@ -104,7 +111,7 @@ const DEFINITIONS = [
     blockMin: UNCONSTRAINED,
     excessLateShare: RAISES,
     gateDelayMin: RAISES,
-    routeOverrunMin: RAISES,
+    taxiOutMin: UNCONSTRAINED,
     taxiInMin: UNCONSTRAINED,
     logOverdueWait: UNCONSTRAINED,
   }),
@@ -129,13 +136,23 @@ const DEFINITIONS = [
   ...defineGroup("congestion", (inputs) => inputs.congestion, {
     measurementHour: UNCONSTRAINED,
     networkLateShare: RAISES,
-    operatorDelayMin: RAISES,
     inboundOriginDelayMin: RAISES,
+  }),
+  ...defineGroup("congestion.routes", (inputs) => inputs.congestion?.routes, {
     directionOverrunMin: RAISES,
     oppositeOverrunMin: UNCONSTRAINED,
     directionDelayMin: RAISES,
     sameRouteExcessMin: RAISES,
+  }),
+  ...defineGroup("congestion.taxi", (inputs) => inputs.congestion?.taxi, {
     taxiOutExcessMin: RAISES,
+    queueExcessMin: RAISES,
+  }),
+  ...defineGroup("congestion.operator", (inputs) => inputs.congestion?.operator, {
+    delayMin: RAISES,
+    cancelledShare: RAISES,
+    inboundDelayMin: RAISES,
+    gateDelayMin: RAISES,
   }),
   ...defineGroup("congestion.origin", (inputs) => inputs.congestion?.origin, BOARD_CONSTRAINTS),
   ...defineGroup(

@@ -27,6 +27,13 @@ test("a flight with nothing wrong has good odds", () => {
   assertBetween(getOdds(buildScenario()), 70, 97);
 });
 
+test("the odds do not change until a live input is known", () => {
+  const [weekAheadOdds, dayAheadOdds] = [-10_080, -1440].map((nowMin) =>
+    getOdds(buildFacts({ now: getRelativeTime(nowMin) })),
+  );
+  assert.equal(dayAheadOdds, weekAheadOdds);
+});
+
 test("an inbound 90 minutes late leaves poor odds", () => {
   assertBetween(getOdds(buildScenario({ inboundDelayMin: 90 })), 0, 15);
 });

@@ -13,12 +13,14 @@ const SHAPES_BY_STAGE = {
 };
 
 const SEASONAL_STAGES = ["distant", "notDue"];
-// Today's congestion already reflects most of the season.
-const SEASON_WEIGHT_WITH_CONGESTION = 0.3;
+// Today's congestion already reflects most of the season, and more of it near departure.
+const SEASON_WEIGHT_WITH_CONGESTION = { atDeparture: 0.25, perLeadMinute: 1 / 900 };
 
 function getSeasonWeight({ progress, congestion }) {
   if (!SEASONAL_STAGES.includes(progress.stage)) return 0;
-  return congestion === null ? 1 : SEASON_WEIGHT_WITH_CONGESTION;
+  if (congestion === null) return 1;
+  const { atDeparture, perLeadMinute } = SEASON_WEIGHT_WITH_CONGESTION;
+  return Math.min(atDeparture + perLeadMinute * progress.leadMin, 1);
 }
 
 /** The season is an offset and not a feature, so the trees cannot use it to identify a file. */

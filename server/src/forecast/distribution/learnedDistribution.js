@@ -3,6 +3,7 @@
 import { LATE_THRESHOLD_MIN } from "@chocks/core/status";
 
 import { applyThreshold, encodeFeatures } from "../features.js";
+import { LAST_UNINFORMATIVE_LEAD_MIN } from "../inputs/progressInputs.js";
 import { convertToLogit } from "../math.js";
 import { getBaseline, getBaselineLogit } from "./baseline.js";
 import {
@@ -15,6 +16,13 @@ import { scoreSimilarRows, scoreThresholdRange } from "./treeEnsemble.js";
 
 const EARLIEST_THRESHOLD_MIN = -120;
 const MAX_UNPROJECTED_DELAY_MIN = 720;
+const LIVE_INPUT_NAMES = [
+  "rotation",
+  "missingInbound",
+  "congestion",
+  "originWeather",
+  "destinationWeather",
+];
 
 const PERCENTILES = Array.from({ length: 19 }, (_, index) => 5 * (index + 1));
 const MEDIAN_INDEX = PERCENTILES.indexOf(50);
@@ -28,9 +36,14 @@ export const PERCENTILE_LOGITS = PERCENTILES.map((percent) => convertToLogit(1 -
  */
 function findPercentiles(getLogit, firstMin, lastMin) {
   let boundaryMin = firstMin;
+  let boundaryLogit = getLogit(firstMin);
+  let nextLogit = getLogit(firstMin + 1);
   const boundaries = PERCENTILE_LOGITS.map((logit) => {
-    const isNextNearer = () => (getLogit(boundaryMin) + getLogit(boundaryMin + 1)) / 2 > logit;
-    while (boundaryMin < lastMin && isNextNearer()) boundaryMin += 1;
+    while (boundaryMin + 1 < lastMin && (boundaryLogit + nextLogit) / 2 > logit) {
+      boundaryMin += 1;
+      boundaryLogit = nextLogit;
+      nextLogit = getLogit(boundaryMin + 1);
+    }
     return boundaryMin;
   });
   const medianMin = boundaries[MEDIAN_INDEX] - 1;
@@ -48,6 +61,13 @@ export function alignDelayCurve(delayCurve, onTimeProb) {
   );
 }
 
+/** The `distant` trees are the more accurate ones for as long as only the schedule is known. */
+function selectEnsembleName(inputs) {
+  const { stage, leadMin } = inputs.progress;
+  const hasLiveInput = LIVE_INPUT_NAMES.some((name) => inputs[name] !== null);
+  return !hasLiveInput && leadMin >= LAST_UNINFORMATIVE_LEAD_MIN ? "distant" : stage;
+}
+
 /** Returns a function from a threshold, up to `lastMin`, to the sum of the trees. */
 function createScoreGetter(ensemble, values, lastMin) {
   const scores = scoreThresholdRange(ensemble, values, EARLIEST_THRESHOLD_MIN, lastMin);
@@ -58,7 +78,7 @@ function createScoreGetter(ensemble, values, lastMin) {
 function createLogitGetter(inputs, ensembles, { baseline, lastMin }) {
   const { stage } = inputs.progress;
   const values = encodeFeatures(inputs);
-  const getScore = createScoreGetter(ensembles[stage], values, lastMin);
+  const getScore = createScoreGetter(ensembles[selectEnsembleName(inputs)], values, lastMin);
   const getLogit = (thresholdMin) =>
     getBaselineLogit(baseline, thresholdMin) + getScore(thresholdMin);
   if (!isInOverdueTail(stage, lastMin)) return getLogit;
@@ -89,7 +109,7 @@ export function predictLateLogits(inputVariants, ensembles) {
   const rows = inputVariants.map((inputs) =>
     applyThreshold(encodeFeatures(inputs), LATE_THRESHOLD_MIN),
   );
-  const scores = scoreSimilarRows(ensembles[inputVariants[0].progress.stage], rows);
+  const scores = scoreSimilarRows(ensembles[selectEnsembleName(inputVariants[0])], rows);
   return inputVariants.map(
     (inputs, index) => getBaselineLogit(getBaseline(inputs), LATE_THRESHOLD_MIN) + scores[index],
   );

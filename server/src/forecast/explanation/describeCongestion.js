@@ -46,15 +46,19 @@ function writeDisruption(airports) {
 /**
  * Names a cause of congestion other than an airport's own late or cancelled share, or returns null.
  */
-function writeSlowdown({ origin, destination }, congestionInputs) {
-  const { operatorDelayMin, taxiOutExcessMin, directionOverrunMin } = congestionInputs;
-  if (operatorDelayMin >= NOTABLE_OPERATOR_DELAY_MIN) {
-    return `Your airline has been running late today around ${getCityName(origin)} or ${getCityName(destination)}.`;
+function writeSlowdown({ origin, destination }, { operator, taxi, routes }) {
+  const cities = `${getCityName(origin)} or ${getCityName(destination)}`;
+  if (operator.cancelledShare >= NOTABLE_CANCELLED_SHARE) {
+    return `Your airline has been cancelling flights today around ${cities}.`;
   }
-  if (taxiOutExcessMin >= Math.max(NOTABLE_EXCESS_MIN, directionOverrunMin)) {
+  if (operator.delayMin >= NOTABLE_OPERATOR_DELAY_MIN) {
+    return `Your airline has been running late today around ${cities}.`;
+  }
+  const taxiExcessMin = Math.max(taxi.taxiOutExcessMin, taxi.queueExcessMin);
+  if (taxiExcessMin >= Math.max(NOTABLE_EXCESS_MIN, routes.directionOverrunMin)) {
     return `The queue for take-off at ${getCityName(origin)} is longer than usual.`;
   }
-  if (directionOverrunMin < NOTABLE_EXCESS_MIN) return null;
+  if (routes.directionOverrunMin < NOTABLE_EXCESS_MIN) return null;
   return `Flights heading toward ${getCityName(destination)} are taking longer than usual today.`;
 }
 

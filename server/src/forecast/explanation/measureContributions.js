@@ -10,7 +10,6 @@ const TYPICAL_AIRPORT = {
   relativeLateShare: 0,
   relativeAirspaceLateShare: 0,
   relativeDelayLength: 0,
-  airportFlightCount: 10_000,
   carrierFlightCount: 1500,
 };
 const TYPICAL_SCHEDULE = {

@@ -1,39 +1,27 @@
-import { getOperatorCode } from "../../flights/flightRecord.js";
+import { TYPICAL_TAXI_OUT_MIN } from "../../operations/projectLeg.js";
 import { getMeasurementTime } from "../congestion.js";
+import {
+  averageDepartureDelay,
+  averageMinutes,
+  averageTallies,
+  getCancelledShare,
+  PRIOR_FLIGHT_COUNT,
+} from "./averageTallies.js";
+import { getOperatorDelayMin, readOperatorInputs } from "./operatorInputs.js";
 import { findArrivalRoute, readRouteInputs } from "./routeInputs.js";
 import { getOperatingHour } from "./scheduleInputs.js";
-import { TYPICAL_DEPARTURE_DELAY_MIN, TYPICAL_OVERRUN_MIN } from "./usualTimes.js";
+import { TYPICAL_LATE_SHARE, TYPICAL_OVERRUN_MIN } from "./usualTimes.js";
 
-// Each mean includes this many typical flights, so that a nearly empty board indicates little.
-const PRIOR_FLIGHT_COUNT = 6;
 const FULL_BOARD_FLIGHT_COUNT = 100;
 const TYPICAL_ARRIVAL_DELAY_MIN = 0;
-const TYPICAL_LATE_SHARE = 0.18;
-
-/** Returns the per-flight mean of `field` over `tallies`, some of which may be undefined. */
-function averageTallies(tallies, field, typicalValue) {
-  let total = typicalValue * PRIOR_FLIGHT_COUNT;
-  let flightCount = PRIOR_FLIGHT_COUNT;
-  for (const tally of tallies) {
-    total += tally?.[field] ?? 0;
-    flightCount += tally?.flightCount ?? 0;
-  }
-  return total / flightCount;
-}
-
-function averageDepartureDelay(...tallies) {
-  return averageTallies(tallies, "totalMin", TYPICAL_DEPARTURE_DELAY_MIN);
-}
-
-function averageOverrun(...tallies) {
-  return averageTallies(tallies, "totalMin", TYPICAL_OVERRUN_MIN);
-}
+// On average, a flight in the queue has used this fraction of the usual taxi time.
+const TYPICAL_QUEUE_PROGRESS = 0.6;
 
 function averageLateShare(...tallies) {
   return averageTallies(tallies, "lateCount", TYPICAL_LATE_SHARE);
 }
 
-function readAirportCongestion(congestion, operatorCode) {
+function readAirportCongestion(congestion, flight) {
   if (congestion === null) return null;
   const { departures, arrivals } = congestion;
   const cancelledCount = departures.cancelledCount + arrivals.cancelledCount;
@@ -45,25 +33,26 @@ function readAirportCongestion(congestion, operatorCode) {
       departures.recentOverdueCount /
       (departures.recentDepartureDelay.flightCount + PRIOR_FLIGHT_COUNT),
     upstreamDelayMin: averageDepartureDelay(arrivals.recentDepartureDelay),
-    arrivalDelayMin: averageTallies(
-      [arrivals.recentArrivalDelay],
-      "totalMin",
-      TYPICAL_ARRIVAL_DELAY_MIN,
-    ),
-    arrivalOverrunMin: averageOverrun(arrivals.recentBlockOverrun),
+    upstreamTaxiOutMin: averageMinutes(arrivals.recentTaxiOut, TYPICAL_TAXI_OUT_MIN),
+    arrivalDelayMin: averageMinutes(arrivals.recentArrivalDelay, TYPICAL_ARRIVAL_DELAY_MIN),
+    arrivalOverrunMin: averageMinutes(arrivals.recentBlockOverrun, TYPICAL_OVERRUN_MIN),
     lateShare: averageLateShare(departures.departureDelay, arrivals.arrivalDelay),
-    cancelledShare: cancelledCount / (cancelledCount + operatedCount + PRIOR_FLIGHT_COUNT),
-    operatorDelayMin: averageDepartureDelay(
-      departures.departureDelayByOperator[operatorCode],
-      arrivals.departureDelayByOperator[operatorCode],
-    ),
+    cancelledShare: getCancelledShare(cancelledCount, operatedCount),
+    operatorDelayMin: getOperatorDelayMin([departures, arrivals], flight),
   };
 }
 
-function getTaxiOutExcessMin(congestion, usualTaxiOutMin) {
-  const tally = congestion?.departures.recentTaxiOut;
-  if (!tally?.flightCount || usualTaxiOutMin === null) return 0;
-  return averageTallies([tally], "totalMin", usualTaxiOutMin) - usualTaxiOutMin;
+function getExcessMin(tally, usualMin) {
+  return tally.flightCount === 0 ? 0 : averageMinutes(tally, usualMin) - usualMin;
+}
+
+/** Returns the minutes above the usual of the recent taxi times, and of those still in progress. */
+function readTaxiInputs(congestion, { taxiOutMin }) {
+  if (congestion === null || taxiOutMin === null) return { taxiOutExcessMin: 0, queueExcessMin: 0 };
+  return {
+    taxiOutExcessMin: getExcessMin(congestion.departures.recentTaxiOut, taxiOutMin),
+    queueExcessMin: getExcessMin(congestion.takeoffQueue, TYPICAL_QUEUE_PROGRESS * taxiOutMin),
+  };
 }
 
 /** Returns the departure delays at the inbound's origin, as far as the two boards show them. */
@@ -85,17 +74,14 @@ export function readCongestionInputs(facts, usualValues) {
     .flatMap(({ departures, arrivals }) => [departures, arrivals]);
   if (boardSides.length === 0) return null;
 
-  const operatorCode = getOperatorCode(flight);
   return {
     measurementHour: getOperatingHour(getMeasurementTime(now), flight.origin),
-    origin: readAirportCongestion(origin.congestion, operatorCode),
-    destination: readAirportCongestion(destination.congestion, operatorCode),
+    origin: readAirportCongestion(origin.congestion, flight),
+    destination: readAirportCongestion(destination.congestion, flight),
     networkLateShare: averageLateShare(...boardSides.map((side) => side.arrivalDelay)),
-    operatorDelayMin: averageDepartureDelay(
-      ...boardSides.map((side) => side.departureDelayByOperator[operatorCode]),
-    ),
+    operator: readOperatorInputs(facts, boardSides),
     inboundOriginDelayMin: averageDepartureDelay(...listInboundOriginTallies(facts)),
-    taxiOutExcessMin: getTaxiOutExcessMin(origin.congestion, usualValues.taxiOutMin),
-    ...readRouteInputs(facts, usualValues),
+    taxi: readTaxiInputs(origin.congestion, usualValues),
+    routes: readRouteInputs(facts, usualValues),
   };
 }

@@ -6,7 +6,8 @@ import { findDivertedInbound } from "../../flights/rotation.js";
 import { getMinTurnMin } from "../../operations/minimumTurn.js";
 import { getElapsedMin } from "../flightTraits.js";
 import { clamp } from "../math.js";
-import { projectUsualArrival } from "./usualTimes.js";
+import { estimateLegRisk, propagateRisk } from "./delayRisk.js";
+import { projectUsualArrival, TYPICAL_OVERRUN_MIN } from "./usualTimes.js";
 
 const MAX_PREVIOUS_LEG_COUNT = 5;
 // The mean of a hurried turn minus the minimum turn, for a carrier that is not in the history.
@@ -43,6 +44,19 @@ function projectChainArrival(legs, context) {
 function listPendingLegs(legs) {
   const departedIndex = legs.findIndex(hasLeftGate);
   return departedIndex === -1 ? legs : legs.slice(0, departedIndex);
+}
+
+/** Returns the risk that `pendingLegs[0]` arrives late through a delay that has not arisen yet. */
+function estimateChainRisk(pendingLegs, context) {
+  const [leg, ...earlierLegs] = pendingLegs;
+  if (leg === undefined) return 0;
+  const usualValues = context.statistics.getUsualValues(leg);
+  const plannedTurnMin = getPlannedTurnMin(earlierLegs[0], leg) ?? Infinity;
+  const slackMin =
+    plannedTurnMin - TYPICAL_OVERRUN_MIN - estimateTurnMin(usualValues, context.minTurnMin);
+  return (
+    estimateLegRisk(usualValues) + propagateRisk(estimateChainRisk(earlierLegs, context), slackMin)
+  );
 }
 
 /** Counts the inbound's arrival and take-off, and each pending departure, that are still to come. */
@@ -83,6 +97,7 @@ export function readRotationInputs(facts, usualValues, statistics) {
     usualTurnMin: estimateTurnMin(usualValues, minTurnMin),
     inboundDelayMin: getElapsedMin(scheduledArrival, inboundArrival),
     inboundGateDelayMin: statistics.getUsualValues(inbound).gateDelayMin,
+    inboundRisk: estimateChainRisk(pendingLegs, { minTurnMin, statistics }),
     remainingEventCount: overdueMin === null ? null : countRemainingEvents(inbound, pendingLegs),
     overdueMin,
   };

@@ -13,18 +13,23 @@ import { getSeasonalBlockMin } from "../statistics/seasonalBlockTime.js";
 /** The mean of flown minus scheduled block time on US flights. */
 export const TYPICAL_OVERRUN_MIN = -6;
 export const TYPICAL_DEPARTURE_DELAY_MIN = 6;
+export const TYPICAL_LATE_SHARE = 0.18;
 // A larger difference means that the route is now flown differently, as by another aircraft type.
 const OVERRUN_RANGE_MIN = [-45, 20];
+// A schedule also reflects the season's winds and the aircraft type, so history gets only this weight.
+const HISTORY_WEIGHT = 0.7;
 // After this long, a missing take-off is more likely a gap in the feed than a queue.
-const MAX_TAXI_OUT_MIN = 90;
+export const MAX_TAXI_OUT_MIN = 90;
 // Airlines often leave `estArr` at the schedule, so it advances a projection by at most this.
 const MAX_POSTED_GAIN_MS = 5 * MS_PER_MINUTE;
 
-/** Returns the route's usual block time minus the leg's scheduled one, or null if unknown. */
+/** Returns the leg's expected block time minus its scheduled one, or null for an unknown route. */
 export function estimateOverrunMin(leg, usualValues) {
   if (usualValues.blockMin === null || leg.schedArr === null) return null;
   const usualBlockMin = usualValues.blockMin + getSeasonalBlockMin(leg);
-  return clamp(usualBlockMin - getElapsedMin(leg.schedDep, leg.schedArr), ...OVERRUN_RANGE_MIN);
+  const scheduledBlockMin = getElapsedMin(leg.schedDep, leg.schedArr);
+  const overrunMin = clamp(usualBlockMin - scheduledBlockMin, ...OVERRUN_RANGE_MIN);
+  return HISTORY_WEIGHT * overrunMin + (1 - HISTORY_WEIGHT) * TYPICAL_OVERRUN_MIN;
 }
 
 /**

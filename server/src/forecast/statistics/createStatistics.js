@@ -9,15 +9,26 @@ import {
   MONTHLY_STATISTICS,
 } from "./definitions.js";
 
-// The weight of a year's mean is multiplied by this for each year of distance from the forecast.
-const MONTHLY_YEAR_DECAY = 0.8;
-const FLIGHT_YEAR_DECAY = 0.6;
+// The weight of a year's mean is multiplied by `yearDecay` for each year of distance from the
+// forecast. A term is shrunk toward zero as if by one more year of weight `priorWeight`.
+const FLIGHT_WEIGHTING = { yearDecay: 0.6, priorWeight: 0 };
+const LEVEL_WEIGHTING = { yearDecay: 0.6, priorWeight: 0.35 };
+// A single month mostly reflects its own weather, so a seasonal pattern needs several years.
+const SEASONAL_WEIGHTING = { yearDecay: 1, priorWeight: 3 };
+const MONTHLY_WEIGHTINGS = {
+  month: { yearDecay: 0.8, priorWeight: 0 },
+  carrier: LEVEL_WEIGHTING,
+  destination: LEVEL_WEIGHTING,
+  carrierDestination: LEVEL_WEIGHTING,
+  carrierMonth: SEASONAL_WEIGHTING,
+  destinationMonth: SEASONAL_WEIGHTING,
+};
 // Each holds what a national week needs.
 const PROFILE_CACHE_SIZE = 40_000;
 const MONTHLY_CACHE_SIZE = 10_000;
 
 /** `rows` is a flat list of (year, reliability from 0 to 1, mean). Returns null if none applies. */
-function averageYears(rows, year, { yearDecay, includesOwnYear }) {
+function averageYears(rows, { keys: { year }, includesOwnYear }, { yearDecay, priorWeight }) {
   let weightedSum = 0;
   let totalWeight = 0;
   let reliability = 0;
@@ -31,13 +42,16 @@ function averageYears(rows, year, { yearDecay, includesOwnYear }) {
     totalWeight += weight;
     reliability += rowReliability * (1 - reliability);
   }
-  return totalWeight === 0 ? null : { mean: weightedSum / totalWeight, reliability };
+  if (totalWeight === 0) return null;
+  const shrinkage = totalWeight / (totalWeight + priorWeight);
+  return { mean: weightedSum / totalWeight, reliability: reliability * shrinkage };
 }
 
-function estimateStatistic(definition, tablesByTerm, keys, weighting) {
+function estimateStatistic(definition, tablesByTerm, query) {
   let sum = 0;
   for (const [keyName, priorCount] of Object.entries(definition)) {
-    const average = averageYears(tablesByTerm[keyName][keys[keyName]] ?? [], keys.year, weighting);
+    const rows = tablesByTerm[keyName][query.keys[keyName]] ?? [];
+    const average = averageYears(rows, query, query.getWeighting(keyName));
     const isRequired = priorCount === 0;
     if (average !== null) sum += average.mean * (isRequired ? 1 : average.reliability);
     else if (isRequired) return null;
@@ -45,10 +59,10 @@ function estimateStatistic(definition, tablesByTerm, keys, weighting) {
   return sum;
 }
 
-function estimateStatistics(definitions, tables, keys, weighting) {
+function estimateStatistics(definitions, tables, query) {
   const values = {};
   for (const [name, definition] of Object.entries(definitions)) {
-    values[name] = estimateStatistic(definition, tables[name], keys, weighting);
+    values[name] = estimateStatistic(definition, tables[name], query);
   }
   return values;
 }
@@ -68,15 +82,22 @@ function memoizeByProfile(computeValues, cacheSize) {
  */
 export function createStatistics(tables, { isTraining = false } = {}) {
   const getMonthlyValues = memoizeByProfile((profile) => {
-    const weighting = { yearDecay: MONTHLY_YEAR_DECAY, includesOwnYear: false };
-    return estimateStatistics(MONTHLY_STATISTICS, tables, getMonthlyKeys(profile), weighting);
+    return estimateStatistics(MONTHLY_STATISTICS, tables, {
+      keys: getMonthlyKeys(profile),
+      includesOwnYear: false,
+      getWeighting: (keyName) => MONTHLY_WEIGHTINGS[keyName],
+    });
   }, MONTHLY_CACHE_SIZE);
 
   const getProfileValues = memoizeByProfile((profile) => {
     const { year, month, carrierCode, originIata, destinationIata } = profile;
-    const weighting = { yearDecay: FLIGHT_YEAR_DECAY, includesOwnYear: !isTraining };
+    const query = {
+      keys: getFlightKeys(profile),
+      includesOwnYear: !isTraining,
+      getWeighting: () => FLIGHT_WEIGHTING,
+    };
     return {
-      ...estimateStatistics(FLIGHT_STATISTICS, tables, getFlightKeys(profile), weighting),
+      ...estimateStatistics(FLIGHT_STATISTICS, tables, query),
       origin: getMonthlyValues({ year, month, carrierCode, airportIata: originIata }),
       destination: getMonthlyValues({ year, month, carrierCode, airportIata: destinationIata }),
     };

@@ -4,7 +4,7 @@
 // unknown.
 import { getOperatorCode } from "../../flights/flightRecord.js";
 import { getLocalMinuteOfDay } from "../../reference/localTime.js";
-import { getServiceYear } from "../flightTraits.js";
+import { getServiceMonth, getServiceYear } from "../flightTraits.js";
 
 const TIME_BAND_MIN = 180;
 
@@ -29,7 +29,6 @@ export const MONTHLY_STATISTICS = {
     destinationMonth: 300,
     carrierDestination: 150,
   },
-  airportFlightCount: { destination: 0 },
   carrierFlightCount: { carrierDestination: 0 },
 };
 
@@ -42,7 +41,6 @@ export const FLIGHT_STATISTICS = {
     originTime: 60,
     destinationTime: 60,
   },
-  blockOverrunMin: { carrier: 30, route: 60, carrierRoute: 60 },
   taxiOutMin: { origin: 0, carrierOrigin: 30, originTime: 30 },
   taxiInMin: { destination: 0, carrierDestination: 30 },
   turnExcessMin: { carrier: 0, origin: 30, carrierOrigin: 30, carrierRoute: 30 },
@@ -78,7 +76,7 @@ function getTimeBand(time, { timeZone }) {
 export function getServiceProfile(flight) {
   return {
     year: getServiceYear(flight),
-    month: Number(flight.serviceDate.slice(5, 7)),
+    month: getServiceMonth(flight),
     carrierCode: getOperatorCode(flight),
     originIata: flight.origin.iata,
     destinationIata: flight.destination.iata,
