@@ -14,7 +14,7 @@ const BOARD_LOOKAHEAD_MS = 3 * MS_PER_HOUR;
 const RECENT_MAX_AGE_MIN = 135;
 // Limits the influence of one very late flight on a mean.
 const MAX_COUNTED_MIN = 60;
-// With long delays left out, a mean shows how promptly an airline's ground crews are working.
+// With long delays clamped, a mean shows how promptly an airline's ground crews are working.
 const SHORT_DELAY = { rangeMin: [-10, 15], maxAgeMin: 255 };
 
 /** Congestion is measured as of the last quarter hour, so that nearby instants share a result. */

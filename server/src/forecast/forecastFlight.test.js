@@ -70,6 +70,15 @@ for (const [key, options] of Object.entries(SCENARIOS_BY_LEADING_FACTOR)) {
   });
 }
 
+test("the congestion note names cancellations that are the airline's own", () => {
+  const facts = buildScenario({ boardDelayMin: 14 });
+  for (const { congestion } of [facts.origin, facts.destination]) {
+    congestion.departures.operatorsByCode[facts.flight.carrierCode].cancelledCount = 30;
+  }
+  const { note } = findFactor(forecastFlight(facts, model), "congestion");
+  assert.match(note, /^Your airline has been cancelling flights today/);
+});
+
 test("the explanation leads with a ground stop", () => {
   assert.match(
     forecastScenario({ advisories: [buildAdvisory()] }).explanation,

@@ -14,7 +14,7 @@ import {
 export const LAST_UNINFORMATIVE_LEAD_MIN = 15;
 
 /** Returns the minutes to scheduled departure at which the flight is known to be at the gate. */
-function getLeadMin(flight, now) {
+export function getLeadMin(flight, now) {
   const leadMin = getElapsedMin(now, flight.schedDep);
   if (leadMin >= LAST_UNINFORMATIVE_LEAD_MIN) return leadMin;
   if (!hasFreshLiveReport(flight, now)) return LAST_UNINFORMATIVE_LEAD_MIN;

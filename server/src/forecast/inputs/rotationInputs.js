@@ -7,6 +7,7 @@ import { getMinTurnMin } from "../../operations/minimumTurn.js";
 import { getElapsedMin } from "../flightTraits.js";
 import { clamp } from "../math.js";
 import { estimateLegRisk, propagateRisk } from "./delayRisk.js";
+import { getLeadMin } from "./progressInputs.js";
 import { projectUsualArrival, TYPICAL_OVERRUN_MIN } from "./usualTimes.js";
 
 const MAX_PREVIOUS_LEG_COUNT = 5;
@@ -68,11 +69,8 @@ function countRemainingEvents(inbound, pendingLegs) {
 /** Returns how long the aircraft's next departure is overdue, or null if the feed is silent on it. */
 function getOverdueMin(nextLeg, now) {
   if (nextLeg === undefined) return NO_PENDING_DEPARTURE_MIN;
-  if (now < nextLeg.schedDep) {
-    return Math.max(getElapsedMin(nextLeg.schedDep, now), NO_PENDING_DEPARTURE_MIN);
-  }
-  if (!hasFreshLiveReport(nextLeg, now)) return null;
-  return Math.max(getElapsedMin(nextLeg.schedDep, nextLeg.liveUpdatedAt), 0);
+  if (now >= nextLeg.schedDep && !hasFreshLiveReport(nextLeg, now)) return null;
+  return Math.max(-getLeadMin(nextLeg, now), NO_PENDING_DEPARTURE_MIN);
 }
 
 /** Returns the inbound and turn inputs, or null without an inbound or once the flight has left. */

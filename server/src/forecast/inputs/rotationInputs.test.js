@@ -9,10 +9,19 @@ import { readInputs } from "./readInputs.js";
 const { statistics } = await loadModel();
 const INBOUND = buildRouteFlight("ATL-ORD", -180, -60);
 
-function getInboundRisk(previousLegs, nowMin = -600) {
+function readRotation(previousLegs, nowMin) {
   const facts = buildFacts({ now: getRelativeTime(nowMin), previousLegs });
-  return readInputs(facts, statistics).rotation.inboundRisk;
+  return readInputs(facts, statistics).rotation;
 }
+
+function getInboundRisk(previousLegs, nowMin = -600) {
+  return readRotation(previousLegs, nowMin).inboundRisk;
+}
+
+test("an inbound is known to be at its gate only as of its last report", () => {
+  const inbound = { ...INBOUND, liveUpdatedAt: getRelativeTime(-188) };
+  assert.equal(readRotation([inbound], -178).overdueMin, -8);
+});
 
 test("an inbound that has left has no risk of a new departure delay", () => {
   const inbound = { ...INBOUND, phase: "departed", actDep: INBOUND.schedDep };
