@@ -14,6 +14,9 @@ import { trainTrees } from "./lightgbm.js";
 import { replaySamples } from "./replaySamples.js";
 import { measureSeasonAnomalies } from "./seasonAnomalies.js";
 
+// With fewer dates, the trees take the weather of single days for an effect of the weekday.
+const MIN_DATE_COUNT_FOR_WEEKDAY = 56;
+
 /** Returns the last date trained on and a digest of the settings and of every sample. */
 export function computeModelVersion({ flights, samples, sampleTable, settings }) {
   const hash = createHash("sha256").update(JSON.stringify(settings));
@@ -31,17 +34,21 @@ function formatFeatureValues(getValue, prefixes) {
   return FEATURES.map((feature) => (isMatched(feature) ? 0 : getValue(feature))).join(",");
 }
 
+/** Returns the name prefixes of the features that ensemble `name` must not split on. */
+export function listIgnoredFeatures(name, { flights, settings }) {
+  const { ignoredFeatures = [] } = settings.ensembles[name];
+  const dateCount = new Set(flights.map((flight) => flight.serviceDate)).size;
+  return dateCount < MIN_DATE_COUNT_FOR_WEEKDAY
+    ? [...ignoredFeatures, "schedule.dayOfWeek"]
+    : ignoredFeatures;
+}
+
 /** An ensemble with no rows, such as `landed` without wheels-on times, gets no trees. */
 function fitEnsemble(name, training, { lightGbm, onProgress }) {
   const { settings } = training;
   const dataset = buildDataset(name, training);
   if (dataset.rowCount === 0) return [];
-  const {
-    treeCount,
-    parameters,
-    freeFeatures = [],
-    ignoredFeatures = [],
-  } = settings.ensembles[name];
+  const { treeCount, parameters, freeFeatures = [] } = settings.ensembles[name];
   return trainTrees(lightGbm, {
     dataset,
     treeCount,
@@ -51,7 +58,7 @@ function fitEnsemble(name, training, { lightGbm, onProgress }) {
       seed: settings.seed,
       num_threads: settings.threadCount,
       monotone_constraints: formatFeatureValues(({ constraint }) => constraint, freeFeatures),
-      feature_contri: formatFeatureValues(() => 1, ignoredFeatures),
+      feature_contri: formatFeatureValues(() => 1, listIgnoredFeatures(name, training)),
     },
     onProgress: (message) => onProgress(`${message} (${name}, ${dataset.rowCount} rows)`),
   });

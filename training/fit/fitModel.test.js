@@ -1,9 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { addDaysToDate } from "@chocks/core/serviceDate";
+import { range } from "d3-array";
+
 import { buildFlightRow } from "../testing/historyFiles.js";
 import { prepareTraining } from "../testing/prepareTraining.js";
-import { computeModelVersion } from "./fitModel.js";
+import { computeModelVersion, listIgnoredFeatures } from "./fitModel.js";
+import { TRAINING_SETTINGS } from "./settings.js";
 
 async function computeVersion({ rowOverrides, settingOverrides } = {}) {
   return computeModelVersion(
@@ -23,4 +27,20 @@ test("other data gives another version", async () => {
 
 test("other settings give another version", async () => {
   assert.notEqual(await computeVersion({ settingOverrides: { treeCount: 1 } }), version);
+});
+
+function isWeekdayIgnored(dateCount) {
+  const flights = range(dateCount).map((day) => ({
+    serviceDate: addDaysToDate("2024-01-01", day),
+  }));
+  const training = { flights, settings: TRAINING_SETTINGS };
+  return listIgnoredFeatures("distant", training).includes("schedule.dayOfWeek");
+}
+
+test("the weekday is ignored with under eight weeks of history", () => {
+  assert.equal(isWeekdayIgnored(55), true);
+});
+
+test("the weekday is used with eight weeks of history", () => {
+  assert.equal(isWeekdayIgnored(56), false);
 });
