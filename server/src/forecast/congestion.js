@@ -5,7 +5,7 @@ import { hasArrived, hasLeftGate } from "../flights/flightProgress.js";
 import { getOperatorCode, hasFreshLiveReport } from "../flights/flightRecord.js";
 import { getElapsedMin } from "./flightTraits.js";
 import { clamp } from "./math.js";
-import { listQueueWaitsMin } from "./takeoffQueue.js";
+import { hasTaxiOutTime, listQueueWaitsMin } from "./takeoffQueue.js";
 
 export const MEASUREMENT_INTERVAL_MS = 15 * MS_PER_MINUTE;
 // The flight feed returns at most 12 hours in one call.
@@ -67,8 +67,7 @@ function addDeparture({ tallies, route, operator }, flight, isLive, measuredAt) 
     addToTally(route.recentDepartureDelay, delayMin);
     if (actDep === null || actDep > measuredAt) tallies.recentOverdueCount += 1;
   }
-  const hasTaxiTime = actDep !== null && actTakeoff > actDep && actTakeoff <= measuredAt;
-  if (hasTaxiTime && measuredAt - actTakeoff <= MS_PER_HOUR) {
+  if (hasTaxiOutTime(flight, measuredAt) && measuredAt - actTakeoff <= MS_PER_HOUR) {
     addToTally(tallies.recentTaxiOut, getElapsedMin(actDep, actTakeoff));
   }
 }

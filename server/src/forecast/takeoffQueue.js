@@ -7,6 +7,11 @@ import { MAX_TAXI_OUT_MIN } from "./inputs/usualTimes.js";
 // gate more than this much later, has taken off.
 const MAX_OVERTAKEN_MIN = 10;
 
+/** Returns whether both ends of the flight's taxi-out were known at `measuredAt`. */
+export function hasTaxiOutTime({ actDep, actTakeoff }, measuredAt) {
+  return actDep !== null && actTakeoff > actDep && actTakeoff <= measuredAt;
+}
+
 function isAwaitingTakeoff(flight, measuredAt, now) {
   if (flight.actDep === null || flight.actDep > measuredAt) return false;
   if (flight.actTakeoff !== null) return flight.actTakeoff > measuredAt;
@@ -19,10 +24,7 @@ function isAwaitingTakeoff(flight, measuredAt, now) {
  */
 export function listQueueWaitsMin(departures, measuredAt, now) {
   const gateTimes = departures
-    .filter(
-      ({ actDep, actTakeoff }) =>
-        actDep !== null && actTakeoff > actDep && actTakeoff <= measuredAt,
-    )
+    .filter((flight) => hasTaxiOutTime(flight, measuredAt))
     .map(({ actDep }) => actDep);
   if (gateTimes.length === 0) return [];
 
