@@ -34,21 +34,23 @@ function formatFeatureValues(getValue, prefixes) {
   return FEATURES.map((feature) => (isMatched(feature) ? 0 : getValue(feature))).join(",");
 }
 
-/** Returns the name prefixes of the features that ensemble `name` must not split on. */
-export function listIgnoredFeatures(name, { flights, settings }) {
-  const { ignoredFeatures = [] } = settings.ensembles[name];
+/** Returns the names of the features that `flights` cover too few dates to learn. */
+export function listUnlearnableFeatures(flights) {
   const dateCount = new Set(flights.map((flight) => flight.serviceDate)).size;
-  return dateCount < MIN_DATE_COUNT_FOR_WEEKDAY
-    ? [...ignoredFeatures, "schedule.dayOfWeek"]
-    : ignoredFeatures;
+  return dateCount < MIN_DATE_COUNT_FOR_WEEKDAY ? ["schedule.dayOfWeek"] : [];
 }
 
 /** An ensemble with no rows, such as `landed` without wheels-on times, gets no trees. */
-function fitEnsemble(name, training, { lightGbm, onProgress }) {
+function fitEnsemble(name, training, { unlearnableFeatures, lightGbm, onProgress }) {
   const { settings } = training;
   const dataset = buildDataset(name, training);
   if (dataset.rowCount === 0) return [];
-  const { treeCount, parameters, freeFeatures = [] } = settings.ensembles[name];
+  const {
+    treeCount,
+    parameters,
+    freeFeatures = [],
+    ignoredFeatures = [],
+  } = settings.ensembles[name];
   return trainTrees(lightGbm, {
     dataset,
     treeCount,
@@ -58,7 +60,7 @@ function fitEnsemble(name, training, { lightGbm, onProgress }) {
       seed: settings.seed,
       num_threads: settings.threadCount,
       monotone_constraints: formatFeatureValues(({ constraint }) => constraint, freeFeatures),
-      feature_contri: formatFeatureValues(() => 1, listIgnoredFeatures(name, training)),
+      feature_contri: formatFeatureValues(() => 1, [...ignoredFeatures, ...unlearnableFeatures]),
     },
     onProgress: (message) => onProgress(`${message} (${name}, ${dataset.rowCount} rows)`),
   });
@@ -67,14 +69,15 @@ function fitEnsemble(name, training, { lightGbm, onProgress }) {
 /** Trains on `flights`, replayed within `history`, and returns the contents of a model file. */
 export async function fitModel({ flights, history, monthlyRows, settings, lightGbm, onProgress }) {
   onProgress(`Fitting usual values on ${flights.length} flights`);
+  const oneAirportDates = findOneAirportDates(history);
   const tables = fitStatistics({
     flights,
     aircraft: history.aircraft,
     monthlyRows,
-    oneAirportDates: findOneAirportDates(history),
+    oneAirportDates,
   });
   const statistics = createStatistics(tables, { isTraining: true });
-  const anomaliesByDate = measureSeasonAnomalies({ flights, history, statistics });
+  const anomaliesByDate = measureSeasonAnomalies({ flights, history, oneAirportDates, statistics });
 
   const samples = drawSamples({ flights, history, settings });
   onProgress(`Replaying ${samples.length} instants`);
@@ -82,9 +85,10 @@ export async function fitModel({ flights, history, monthlyRows, settings, lightG
   const sampleTable = await replaySamples(samples, replayContext);
 
   const training = { flights, samples, sampleTable, settings };
+  const unlearnableFeatures = listUnlearnableFeatures(flights);
   const treesByEnsemble = {};
   for (const name of Object.keys(settings.ensembles)) {
-    const roots = fitEnsemble(name, training, { lightGbm, onProgress });
+    const roots = fitEnsemble(name, training, { unlearnableFeatures, lightGbm, onProgress });
     treesByEnsemble[name] = flattenTrees(roots);
   }
   return {

@@ -6,8 +6,7 @@ import { range } from "d3-array";
 
 import { buildFlightRow } from "../testing/historyFiles.js";
 import { prepareTraining } from "../testing/prepareTraining.js";
-import { computeModelVersion, listIgnoredFeatures } from "./fitModel.js";
-import { TRAINING_SETTINGS } from "./settings.js";
+import { computeModelVersion, listUnlearnableFeatures } from "./fitModel.js";
 
 async function computeVersion({ rowOverrides, settingOverrides } = {}) {
   return computeModelVersion(
@@ -33,8 +32,7 @@ function isWeekdayIgnored(dateCount) {
   const flights = range(dateCount).map((day) => ({
     serviceDate: addDaysToDate("2024-01-01", day),
   }));
-  const training = { flights, settings: TRAINING_SETTINGS };
-  return listIgnoredFeatures("distant", training).includes("schedule.dayOfWeek");
+  return listUnlearnableFeatures(flights).includes("schedule.dayOfWeek");
 }
 
 test("the weekday is ignored with under eight weeks of history", () => {
